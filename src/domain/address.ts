@@ -1,0 +1,98 @@
+import * as z from 'zod/mini';
+import type { DateRange, IsoDate } from './dates';
+import { REGION_IDS, type RegionId } from './regions';
+import type { ResortId } from './resort';
+import { createTrip, findDateRangeProblem, type DateRangeProblem, type Trip } from './trip';
+import { FACTORS, type Weights } from './weights';
+
+export const MAX_ADDRESS_LENGTH = 2000;
+
+export type AddressProblem =
+  DateRangeProblem | 'invalidDates' | 'unknownRegion' | 'invalidWeights' | 'addressTooLong';
+
+/** What an address asks to see. Each value present is shown in place of the saved one. */
+export type AddressOverrides = { regionId?: RegionId; trip?: Trip | null; weights?: Weights };
+
+export type ParsedAddress = { overrides: AddressOverrides; problem: AddressProblem | null };
+
+const NOTHING_PARSED: ParsedAddress = { overrides: {}, problem: null };
+const dateRangeSchema = z.object({ from: z.iso.date(), to: z.iso.date() });
+
+function parseRegion(value: string | undefined): ParsedAddress {
+  if (!value) return NOTHING_PARSED;
+  const regionId = REGION_IDS.find((id) => id === value.toLowerCase());
+  if (regionId === undefined) return { overrides: {}, problem: 'unknownRegion' };
+  return { overrides: { regionId }, problem: null };
+}
+
+function parseTrip(
+  from: string | undefined,
+  to: string | undefined,
+  today: IsoDate,
+): ParsedAddress {
+  if (!from && !to) return NOTHING_PARSED;
+  const range = dateRangeSchema.safeParse({ from, to: to ?? from });
+  if (!range.success) return { overrides: { trip: null }, problem: 'invalidDates' };
+  const problem = findDateRangeProblem(range.data, today);
+  return { overrides: { trip: problem === null ? createTrip(range.data) : null }, problem };
+}
+
+/** `value` has one digit for each factor, in the order of `FACTORS`. */
+function parseWeights(value: string | undefined): ParsedAddress {
+  if (!value) return NOTHING_PARSED;
+  if (!/^[0-5]{5}$/.test(value)) return { overrides: {}, problem: 'invalidWeights' };
+  const entries = FACTORS.map((factor, index) => [factor, Number(value[index])]);
+  // A shared ranking without dates is a ranking for Now, whatever trip the reader has saved.
+  return {
+    overrides: { weights: Object.fromEntries(entries) as Weights, trip: null },
+    problem: null,
+  };
+}
+
+/** Reads the query of `url`. A refused parameter does not discard the valid ones. */
+export function parseAddress(url: string, today: IsoDate): ParsedAddress {
+  if (url.length > MAX_ADDRESS_LENGTH) return { overrides: {}, problem: 'addressTooLong' };
+  const query = new URLSearchParams(/\?([^#]*)/.exec(url)?.[1] ?? '');
+  const getParameter = (name: string): string | undefined => query.get(name)?.trim();
+
+  const region = parseRegion(getParameter('region'));
+  const weights = parseWeights(getParameter('weights'));
+  const trip = parseTrip(getParameter('from'), getParameter('to'), today);
+  return {
+    overrides: { ...region.overrides, ...weights.overrides, ...trip.overrides },
+    problem: region.problem ?? trip.problem ?? weights.problem,
+  };
+}
+
+/** Reads a comma-separated list of slugs, ignoring case, spaces and repeats. */
+export function parseResortIds(value: string): ResortId[] {
+  const resortIds = value.split(',').map((slug) => slug.trim().toLowerCase());
+  return [...new Set(resortIds)].filter((resortId) => resortId !== '');
+}
+
+function buildPath(
+  path: string,
+  parameters: Record<string, string>,
+  trip: DateRange | null,
+): string {
+  const dates = trip && { from: trip.from, to: trip.to };
+  const query = new URLSearchParams({ ...parameters, ...dates }).toString();
+  return query === '' ? path : `${path}?${query}`;
+}
+
+export function buildRankingPath(
+  regionId: RegionId,
+  weights: Weights,
+  trip: DateRange | null,
+): string {
+  const digits = FACTORS.map((factor) => weights[factor]).join('');
+  return buildPath('/', { region: regionId, weights: digits }, trip);
+}
+
+export function buildResortPath(resortId: ResortId, trip: DateRange | null): string {
+  return buildPath(`/resort/${resortId}`, {}, trip);
+}
+
+export function buildComparePath(resortIds: readonly ResortId[], trip: DateRange | null): string {
+  return buildPath('/compare', { resorts: resortIds.join(',') }, trip);
+}

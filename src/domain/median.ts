@@ -1,0 +1,9 @@
+import mean from 'lodash/mean';
+import sortBy from 'lodash/sortBy';
+
+/** Returns `null` for an empty array. */
+export function getMedian(values: readonly number[]): number | null {
+  if (values.length === 0) return null;
+  const middleIndex = (values.length - 1) / 2;
+  return mean(sortBy(values).slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1));
+}

@@ -1,0 +1,23 @@
+import { countCodePoints } from './text';
+import type { Weights } from './weights';
+
+export const MAX_PRESET_NAME_LENGTH = 30;
+export const BUILT_IN_PRESET_ID = 'balanced';
+
+export type Preset = {
+  id: string;
+  /** `null` for the built-in preset until it is renamed, so that its name follows the language. */
+  name: string | null;
+  weights: Weights;
+};
+
+export type PresetNameResult =
+  { kind: 'valid'; name: string } | { kind: 'empty' | 'tooLong' | 'duplicate' };
+
+export function parsePresetName(input: string, otherNames: readonly string[]): PresetNameResult {
+  const name = input.normalize('NFC').trim().replace(/\s+/g, ' ');
+  if (name === '') return { kind: 'empty' };
+  if (countCodePoints(name) > MAX_PRESET_NAME_LENGTH) return { kind: 'tooLong' };
+  const isDuplicate = otherNames.some((other) => other.toLowerCase() === name.toLowerCase());
+  return isDuplicate ? { kind: 'duplicate' } : { kind: 'valid', name };
+}
