@@ -1,0 +1,15 @@
+import { execFileSync } from 'node:child_process';
+import { parseArgs } from 'node:util';
+import { addServiceWorker } from './addServiceWorker';
+
+const { values: options } = parseArgs({
+  options: { 'output-directory': { type: 'string', default: 'dist/web' } },
+});
+const outputDirectory = options['output-directory'];
+
+execFileSync(
+  process.execPath,
+  ['scripts/expo.cjs', 'export', '--platform', 'web', '--output-dir', outputDirectory],
+  { stdio: 'inherit' },
+);
+void addServiceWorker(outputDirectory);
