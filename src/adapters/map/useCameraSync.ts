@@ -1,5 +1,5 @@
 import isEqual from 'lodash/isEqual';
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import type { Coordinates } from '../../domain/geo';
 import type { MapBounds } from '../../domain/mapScene';
 import type { MapProps } from '../../ports';
@@ -21,7 +21,8 @@ export function useCameraSync(
   const fittedBoundsRef = useRef<MapBounds | null>(null);
   const revealedIdRef = useRef<string | null>(null);
 
-  useEffect(() => {
+  // A layout effect runs before the layers' effects: Leaflet needs a view before it can add paths.
+  useLayoutEffect(() => {
     if (!controls) return;
 
     if (!isEqual(scene.bounds, fittedBoundsRef.current)) {

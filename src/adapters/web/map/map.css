@@ -22,8 +22,8 @@
 }
 
 .map-host[data-dark='true'] .leaflet-tile-pane {
-  filter: invert(1) hue-rotate(180deg) saturate(0.4);
-  opacity: 0.7;
+  filter: invert(1) hue-rotate(180deg) saturate(0.5) brightness(1.3);
+  opacity: 0.55;
 }
 
 .map-marker-content {

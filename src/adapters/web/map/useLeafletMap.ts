@@ -6,6 +6,7 @@ import { MAX_ZOOM, MIN_ZOOM } from '../../map/appearance';
 const DISPOSAL_DELAY_MS = 300;
 
 type MapState = {
+  /** `null` until the host first has a size. */
   map: L.Map | null;
   /** `false` while the host has no size, as on a screen that is under another one. */
   isVisible: boolean;
@@ -25,9 +26,12 @@ export function useLeafletMap(
     const map = createMap(container, isMotionReduced);
 
     const resizeObserver = new ResizeObserver(() => {
-      const isVisible = container.clientWidth > 0 && container.clientHeight > 0;
-      if (isVisible) map.invalidateSize();
-      setState({ map, isVisible });
+      if (container.clientWidth > 0 && container.clientHeight > 0) {
+        map.invalidateSize();
+        setState({ map, isVisible: true });
+      } else {
+        setState((current) => ({ ...current, isVisible: false }));
+      }
     });
     resizeObserver.observe(container);
 
