@@ -1,0 +1,7 @@
+import round from 'lodash/round';
+import type { Coordinates } from '../../../src/domain/geo';
+
+/** Four decimals resolve about 10 m, and three about 100 m. */
+export function roundCoordinates({ lat, lon }: Coordinates, decimalCount = 4): Coordinates {
+  return { lat: round(lat, decimalCount), lon: round(lon, decimalCount) };
+}
