@@ -56,7 +56,10 @@ async function retryBatch(
   context: BatchContext,
 ): Promise<ResponseReading | null> {
   const { clock, pacer, signal } = context;
-  await waitUnlessAborted<void>(signal, (resume) => clock.startTimer(RETRY_DELAY_MS, resume));
+  const hasWaited = await waitUnlessAborted<true>(signal, (deliver) =>
+    clock.startTimer(RETRY_DELAY_MS, () => deliver(true)),
+  );
+  if (!hasWaited) return null;
 
   const reading = await sendBatch(batch, context);
   if (reading?.kind === 'refused' && reading.cause === 'rate-limited') {

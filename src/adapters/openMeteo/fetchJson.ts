@@ -35,15 +35,14 @@ export function fetchJson(url: string, { fetch, clock }: Transport): Promise<Jso
       if (result.kind === 'refused') controller.abort();
     }
 
-    fetch(url, { signal: controller.signal })
-      .then(readJsonBody)
-      .then(settleRequest, (error: unknown) => {
-        settleRequest(createRefusal('network-error', String(error)));
-      });
+    requestJson(url, fetch, controller.signal).then(settleRequest, (error: unknown) => {
+      settleRequest(createRefusal('network-error', String(error)));
+    });
   });
 }
 
-async function readJsonBody(response: HttpResponse): Promise<JsonResult> {
+async function requestJson(url: string, fetch: Fetch, signal: AbortSignal): Promise<JsonResult> {
+  const response = await fetch(url, { signal });
   const declaredLength = Number(response.headers.get('content-length'));
   if (declaredLength > MAX_BODY_LENGTH) return refuseLength(declaredLength);
   const body = await response.text();

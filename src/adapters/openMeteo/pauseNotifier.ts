@@ -14,7 +14,7 @@ export type PauseNotifier = {
 };
 
 export function createPauseNotifier(): PauseNotifier {
-  const subscriptions = new Set<Pick<Subscriber, 'onPause'> & { isFinished: boolean }>();
+  const subscriptions = new Set<{ subscriber: Subscriber; isFinished: boolean }>();
   let currentResumesAtMs: number | null = null;
 
   return {
@@ -23,25 +23,26 @@ export function createPauseNotifier(): PauseNotifier {
       currentResumesAtMs = resumesAtMs;
       for (const subscription of [...subscriptions]) {
         if (subscription.isFinished && resumesAtMs === null) subscriptions.delete(subscription);
-        subscription.onPause(resumesAtMs);
+        subscription.subscriber.onPause(resumesAtMs);
       }
     },
 
-    subscribe({ signal, onPause }) {
-      const subscription = { onPause, isFinished: false };
+    subscribe(subscriber) {
+      const subscription = { subscriber, isFinished: false };
       subscriptions.add(subscription);
-      if (currentResumesAtMs !== null) onPause(currentResumesAtMs);
+      if (currentResumesAtMs !== null) subscriber.onPause(currentResumesAtMs);
 
       function handleAbort(): void {
-        if (subscriptions.delete(subscription) && currentResumesAtMs !== null) onPause(null);
+        if (subscriptions.delete(subscription) && currentResumesAtMs !== null)
+          subscriber.onPause(null);
       }
-      signal.addEventListener('abort', handleAbort, { once: true });
+      subscriber.signal.addEventListener('abort', handleAbort, { once: true });
 
       return () => {
         subscription.isFinished = true;
         if (currentResumesAtMs !== null) return;
         subscriptions.delete(subscription);
-        signal.removeEventListener('abort', handleAbort);
+        subscriber.signal.removeEventListener('abort', handleAbort);
       };
     },
   };

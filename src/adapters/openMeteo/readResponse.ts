@@ -4,6 +4,8 @@ import { readDays, readRecentSnow } from './readSections';
 import { createRefusal, type Refusal } from './refusal';
 import { errorSchema, locationSchema, type DailySection } from './responseSchema';
 
+const MAX_DETAIL_ISSUE_COUNT = 2;
+
 export type LocationReading = { kind: 'read'; conditions: Conditions } | Refusal;
 
 /** `locations` has one item for each requested resort, in request order. */
@@ -38,12 +40,14 @@ function readLocation(
   { resortId, index, fetchedAtMs }: LocationContext,
 ): LocationReading {
   const parsed = locationSchema.safeParse(part, {
+    // zod/mini has no default messages.
     error: ({ input, code }) => (input === undefined ? 'missing' : code),
   });
   if (!parsed.success) {
-    const [issue] = parsed.error.issues;
-    const path = ['location', ...(issue?.path ?? [])].join('.');
-    return createRefusal('invalid-location', `${path}: ${issue?.message}`);
+    const details = parsed.error.issues
+      .slice(0, MAX_DETAIL_ISSUE_COUNT)
+      .map(({ path, message }) => `${['location', ...path].join('.')}: ${message}`);
+    return createRefusal('invalid-location', details.join('; '));
   }
 
   const { daily, hourly = { time: [] } } = parsed.data;
