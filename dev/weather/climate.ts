@@ -10,7 +10,7 @@ const DEEPEST_SNOW_DAY_OF_YEAR = 60;
 const SHORTEST_DAY_OF_YEAR = 355;
 const LAPSE_RATE_C_PER_M = 0.006;
 
-export type ClimateZone = {
+type ClimateZone = {
   /** Standard time all year. */
   utcOffsetHours: number;
   /** Added to the temperature in midwinter. */
@@ -26,7 +26,7 @@ export type Climate = ClimateZone & {
   isDaylight(timestampMs: number): boolean;
 };
 
-export function getClimateZone({ lat, lon }: Site): ClimateZone {
+function getClimateZone({ lat, lon }: Site): ClimateZone {
   const solarOffsetHours = Math.round(lon / 15);
   if (lat < 0) {
     if (lon < 0) return { utcOffsetHours: -3, winterOffsetC: -2, wetness: 1 }; // Andes

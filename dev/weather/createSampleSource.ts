@@ -15,10 +15,14 @@ const EMPTY_QUOTA_LOG: QuotaLog = { readEntries: () => [], writeEntries: () => u
 export function createSampleSource(clock: Clock, stormOptions?: StormOptions): ForecastSource {
   const model = createStormModel(stormOptions);
 
-  async function fetchSample(url: string): Promise<HttpResponse> {
+  function fetchSample(url: string): Promise<HttpResponse> {
     const locations = buildWireLocations(parseForecastQuery(url), model, clock.getNowMs());
     const body = serializeLocations(locations);
-    return { status: 200, headers: { get: () => null }, text: async () => body };
+    return Promise.resolve({
+      status: 200,
+      headers: { get: () => null },
+      text: () => Promise.resolve(body),
+    });
   }
 
   const client = createOpenMeteoSource({

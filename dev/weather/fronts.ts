@@ -9,8 +9,10 @@ const PERIOD_HOURS = 48;
 const TRAVEL_HOURS_PER_DEGREE = 1.6;
 /** Consecutive fronts share a storm track, which gives a site wet spells and dry spells. */
 const FRONTS_PER_TRACK = 4;
+/** Tracks are diagonal bands, spaced so that the Alps always span a wet one and a dry one. */
+const TRACK_SPACING_DEGREES = 9;
 
-const MAX_PRECIPITATION_MM_PER_HOUR = 6;
+const MAX_PRECIPITATION_MM_PER_HOUR = 5;
 const MAX_GALE_KMH = 70;
 const MAX_WARMING_C = 13;
 const AIR_MASS_SPAN_C = 10;
@@ -55,13 +57,15 @@ export function createFrontSampler(site: Site, seed: number): (timestampMs: numb
 }
 
 function createFront({ lat, lon }: Site, seed: number, frontIndex: number): Front {
-  /** `widthDegrees` is the width of a feature in longitude. Its height in latitude is half that. */
+  /** A feature spans `widthDegrees` of longitude and half as much latitude. */
   function sampleField(fieldKey: number, index: number, widthDegrees: number): number {
     return sampleNoise([seed, fieldKey, index], lon / widthDegrees, (2 * lat) / widthDegrees);
   }
 
   const length = 0.45 + 0.25 * hashToUnit(seed, FIELD_KEYS.length, frontIndex);
-  const track = sampleField(FIELD_KEYS.track, Math.floor(frontIndex / FRONTS_PER_TRACK), 3.5);
+  const trackPhase = hashToUnit(seed, FIELD_KEYS.track, Math.floor(frontIndex / FRONTS_PER_TRACK));
+  const trackAngle = 2 * Math.PI * ((lon + lat) / TRACK_SPACING_DEGREES + trackPhase);
+  const track = 0.47 + 0.33 * Math.sin(trackAngle);
   const moisture = sampleField(FIELD_KEYS.moisture, frontIndex, 2.5);
   const storminess = scaleExcess((track + moisture) / 2, 0.45);
   const gale = scaleExcess(sampleField(FIELD_KEYS.gale, frontIndex, 5), 0.65);

@@ -1,18 +1,22 @@
 import type { Conditions, DayWeather } from '../../src/domain/conditions';
-import type { ForecastSource } from '../../src/ports';
+import type { ForecastBatch, ForecastRequest, ForecastSource } from '../../src/ports';
 
 const SNOW_CM_PER_PRECIPITATION_MM = 1;
 
 /** Estimates conditions from each request's cached record, without a network call. */
 export const localFallbackSource: ForecastSource = {
-  async fetchConditions(requests, { signal, onBatch }) {
-    if (signal.aborted || requests.length === 0) return;
-    onBatch({
-      conditions: requests.flatMap(({ cached }) => (cached ? [estimateConditions(cached)] : [])),
-      failedResortIds: requests.filter(({ cached }) => !cached).map(({ resort }) => resort.id),
-    });
+  fetchConditions(requests, options) {
+    if (!options.signal.aborted && requests.length > 0) options.onBatch(estimateBatch(requests));
+    return Promise.resolve();
   },
 };
+
+function estimateBatch(requests: readonly ForecastRequest[]): ForecastBatch {
+  return {
+    conditions: requests.flatMap(({ cached }) => (cached ? [estimateConditions(cached)] : [])),
+    failedResortIds: requests.filter(({ cached }) => !cached).map(({ resort }) => resort.id),
+  };
+}
 
 /** The base and the hourly sums describe the time of `fetchedAt`, so they carry over with it. */
 function estimateConditions(cached: Conditions): Conditions {
