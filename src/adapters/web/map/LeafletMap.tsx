@@ -17,9 +17,9 @@ type Props = MapProps & { tileSettings: TileSettings };
 
 export function LeafletMap(props: Props): ReactElement {
   const { scene, selectedId, isDark, isMotionReduced, colors, labels } = props;
-  const { hostRef, map, isVisible } = useLeafletMap(isMotionReduced);
+  const { hostRef, map, canMoveCamera } = useLeafletMap(isMotionReduced);
 
-  useCameraSync(props, map && isVisible ? createCameraControls(map) : null);
+  useCameraSync(props, map && canMoveCamera ? createCameraControls(map) : null);
   useTapSelection(map, props);
 
   useEffect(() => {
@@ -34,13 +34,15 @@ export function LeafletMap(props: Props): ReactElement {
           <RingLayer map={map} rings={scene.rings} colors={colors} />
           <LiftLayer map={map} lifts={scene.lifts} color={colors.lift} />
           <DotLayer map={map} dots={scene.dots} selectedId={selectedId} colors={colors} />
-          <PinLayer
-            map={map}
-            pins={scene.pins}
-            selectedId={selectedId}
-            onSelect={(id) => props.onSelect(id)}
-            colors={colors}
-          />
+          {scene.pins.length > 0 && (
+            <PinLayer
+              map={map}
+              pins={scene.pins}
+              selectedId={selectedId}
+              onSelect={(id) => props.onSelect(id)}
+              colors={colors}
+            />
+          )}
           <ZoomButtons
             colors={colors}
             labels={labels}

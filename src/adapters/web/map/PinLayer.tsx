@@ -1,11 +1,12 @@
 import type * as L from 'leaflet';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { MapPin } from '../../../domain/mapScene';
 import type { MapProps } from '../../../ports';
 import { sortPinsByZOrder } from '../../map/pinOrder';
 import { PinSymbol } from '../../map/PinSymbol';
 import { revealPosition } from './cameraControls';
 import { PortalMarker } from './PortalMarker';
+import { useRovingFocus } from './useRovingFocus';
 import { isPointerClick } from './useTapSelection';
 
 type Props = Pick<MapProps, 'selectedId' | 'onSelect' | 'colors'> & {
@@ -13,10 +14,18 @@ type Props = Pick<MapProps, 'selectedId' | 'onSelect' | 'colors'> & {
   pins: readonly MapPin[];
 };
 
+/** The pins form a toolbar with one tab stop, so that Tab reaches the list without visiting each. */
 export function PinLayer({ map, pins, selectedId, onSelect, colors }: Props): ReactElement[] {
   const pinsByZOrder = sortPinsByZOrder(pins, selectedId);
+  const getFocusProps = useRovingFocus(pins.length);
 
-  // Leaflet appends each new marker, so index keys keep the tab order equal to the order of `pins`.
+  useEffect(() => {
+    const { markerPane } = map.getPanes();
+    markerPane.setAttribute('role', 'toolbar');
+    return () => markerPane.removeAttribute('role');
+  }, [map]);
+
+  // Leaflet appends each new marker, so index keys keep the DOM order equal to the order of `pins`.
   return pins.map((pin, index) => (
     <PortalMarker
       key={index}
@@ -25,6 +34,7 @@ export function PinLayer({ map, pins, selectedId, onSelect, colors }: Props): Re
       zIndex={pinsByZOrder.indexOf(pin) + 1}
     >
       <button
+        {...getFocusProps(index)}
         type="button"
         className="map-pin"
         aria-label={pin.accessibilityLabel}

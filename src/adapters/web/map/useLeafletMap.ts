@@ -5,33 +5,37 @@ import { MAX_ZOOM, MIN_ZOOM } from '../../map/appearance';
 /** Exceeds Leaflet's 250 ms zoom transition. */
 const DISPOSAL_DELAY_MS = 300;
 
-type MapState = {
+type LeafletMapHandle = {
+  hostRef: RefObject<HTMLDivElement | null>;
   /** `null` until the host first has a size. */
   map: L.Map | null;
-  /** `false` while the host has no size, as on a screen that is under another one. */
-  isVisible: boolean;
+  /**
+   * `false` while the host has no size, as on a screen under another one, and during a zoom
+   * transition, whose end would undo the move.
+   */
+  canMoveCamera: boolean;
 };
 
 /** Owns a Leaflet map that fills the element at `hostRef` and follows its size. */
-export function useLeafletMap(
-  isMotionReduced: boolean,
-): MapState & { hostRef: RefObject<HTMLDivElement | null> } {
+export function useLeafletMap(isMotionReduced: boolean): LeafletMapHandle {
   const hostRef = useRef<HTMLDivElement>(null);
-  const [state, setState] = useState<MapState>({ map: null, isVisible: false });
+  const [sizedMap, setSizedMap] = useState<L.Map | null>(null);
+  const [isVisible, setIsVisible] = useState(false);
+  const [isZooming, setIsZooming] = useState(false);
 
   useEffect(() => {
     const container = document.createElement('div');
     container.setAttribute('role', 'group');
     hostRef.current?.append(container);
     const map = createMap(container, isMotionReduced);
+    map.on({ zoomanim: () => setIsZooming(true), zoomend: () => setIsZooming(false) });
 
     const resizeObserver = new ResizeObserver(() => {
-      if (container.clientWidth > 0 && container.clientHeight > 0) {
-        map.invalidateSize();
-        setState({ map, isVisible: true });
-      } else {
-        setState((current) => ({ ...current, isVisible: false }));
-      }
+      const hasSize = container.clientWidth > 0 && container.clientHeight > 0;
+      setIsVisible(hasSize);
+      if (!hasSize) return;
+      map.invalidateSize();
+      setSizedMap(map);
     });
     resizeObserver.observe(container);
 
@@ -43,7 +47,7 @@ export function useLeafletMap(
     };
   }, [isMotionReduced]);
 
-  return { ...state, hostRef };
+  return { hostRef, map: sizedMap, canMoveCamera: isVisible && !isZooming };
 }
 
 /** Leaflet has no option that disables pan animation. Every animated pan goes through `panBy`. */
