@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type MapPressEvent } from 'react-native-maps';
@@ -45,7 +46,9 @@ function NativeMapInstance(props: Props): ReactElement {
   }
 
   function fitBounds(bounds: MapBounds): void {
-    setCamera(fitCamera(bounds, size), 0);
+    const camera = fitCamera(bounds, size);
+    // `initialRegion` has already applied the first fit.
+    if (!isEqual(camera, cameraRef.current)) setCamera(camera, 0);
   }
 
   function revealPosition(position: Coordinates): void {

@@ -3,6 +3,7 @@ import { Polyline } from 'react-native-maps';
 import type { MapProps } from '../../../ports';
 import { LIFT_STROKE_WIDTH } from '../../map/appearance';
 import { sortPinsByZOrder } from '../../map/pinOrder';
+import { PinSymbol } from '../../map/PinSymbol';
 import { SelectedDotSymbol } from '../../map/SelectedDotSymbol';
 import { toLatLng } from './nativeCoordinates';
 import { CenteredMarker, DotMarker, PinMarker } from './NativeMarkers';
@@ -42,7 +43,7 @@ export function NativeMapFeatures({ scene, selectedId, onSelect, colors }: Props
         <PinMarker
           key={pin.id}
           pin={pin}
-          isSelected={false}
+          isSelected={pin.id === selectedId}
           zIndex={index + 1}
           colors={colors}
           onSelect={onSelect}
@@ -59,13 +60,16 @@ export function NativeMapFeatures({ scene, selectedId, onSelect, colors }: Props
       ))}
       <Fragment key={JSON.stringify([selectedId, selectedDot?.color, selectionZIndex])}>
         {selectedPin && (
-          <PinMarker
-            pin={selectedPin}
-            isSelected
+          <CenteredMarker
+            testID="map-selected-pin"
+            position={selectedPin.position}
             zIndex={selectionZIndex}
-            colors={colors}
-            onSelect={onSelect}
-          />
+            accessibilityElementsHidden
+            importantForAccessibility="no-hide-descendants"
+            onPress={() => onSelect(selectedPin.id)}
+          >
+            <PinSymbol pin={selectedPin} isSelected colors={colors} />
+          </CenteredMarker>
         )}
         {selectedDot && (
           <CenteredMarker position={selectedDot.position} zIndex={selectionZIndex}>

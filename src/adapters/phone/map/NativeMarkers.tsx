@@ -37,6 +37,7 @@ type SelectableMarkerProps = Pick<MapProps, 'colors' | 'onSelect'> & { zIndex: n
 type PinMarkerProps = SelectableMarkerProps & { pin: MapPin; isSelected: boolean };
 type DotMarkerProps = SelectableMarkerProps & { dot: MapDot };
 
+/** `isSelected` sets only the accessibility state. A separate marker draws the selection. */
 export function PinMarker(props: PinMarkerProps): ReactElement {
   const { pin, isSelected, zIndex, colors, onSelect } = props;
   return (
@@ -49,7 +50,7 @@ export function PinMarker(props: PinMarkerProps): ReactElement {
       accessibilityState={{ selected: isSelected }}
       onPress={() => onSelect(pin.id)}
     >
-      <PinSymbol pin={pin} isSelected={isSelected} colors={colors} />
+      <PinSymbol pin={pin} isSelected={false} colors={colors} />
     </CenteredMarker>
   );
 }

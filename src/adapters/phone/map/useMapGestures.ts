@@ -63,7 +63,8 @@ export function useMapGestures(
       return true;
     },
     onResponderStart(event) {
-      if (event.nativeEvent.touches.length > 1) isMovingRef.current = true;
+      lastSampleRef.current = sampleTouches(event);
+      if (lastSampleRef.current.touchCount > 1) isMovingRef.current = true;
     },
     onResponderMove(event) {
       const previous = lastSampleRef.current;
