@@ -1,4 +1,5 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import type { Store } from 'tinybase/store';
 import type { Catalog } from './domain/catalog';
 import type { Conditions } from './domain/conditions';
@@ -55,9 +56,9 @@ export type ForecastOptions = {
   /** Aborting drops unsent batches without reporting them. Sent batches still report. */
   signal: AbortSignal;
   quotaLog: QuotaLog;
-  onBatch(batch: ForecastBatch): void;
+  onBatch: (batch: ForecastBatch) => void;
   /** Called with the resume time when sending waits for quota, and with `null` when it resumes. */
-  onPause(resumesAtMs: number | null): void;
+  onPause: (resumesAtMs: number | null) => void;
 };
 
 export type ForecastSource = {
@@ -91,8 +92,11 @@ export type Storage = {
 export type LocationResult =
   { kind: 'found'; position: Coordinates } | { kind: 'denied' } | { kind: 'failed' };
 
+/** Excludes the time that the permission prompt is open. */
+export const POSITION_TIMEOUT_MS = 10_000;
+
 export type LocationSource = {
-  /** Reads one coarse position. A read that exceeds 10 s, prompt excluded, is `failed`. */
+  /** Reads one coarse position. A read that exceeds `POSITION_TIMEOUT_MS` is `failed`. */
   readPosition(options: { canPrompt: boolean }): Promise<LocationResult>;
 };
 
@@ -110,7 +114,11 @@ export type DeviceLocale = {
   regionCode: string | null;
 };
 
-export type LocaleSource = { getDeviceLocale(): DeviceLocale };
+export type LocaleSource = {
+  getDeviceLocale(): DeviceLocale;
+  /** Declares the language of the page, for screen readers and font selection. Web only. */
+  setDocumentLanguage?(languageTag: string): void;
+};
 
 export type OpenResult = 'opened' | 'failed';
 export type ShareResult = 'shared' | 'copied' | 'dismissed' | 'failed';
@@ -140,14 +148,14 @@ export type SliderProps = {
   isDisabled: boolean;
   colors: { fill: string; track: string; thumb: string };
   /** Called on each step while dragging. */
-  onChange(value: number): void;
+  onChange: (value: number) => void;
 };
 
 export type MapProps = {
   scene: MapScene;
   /** The pin or dot to emphasise. */
   selectedId: string | null;
-  onSelect(id: string): void;
+  onSelect: (id: string) => void;
   isDark: boolean;
   isMotionReduced: boolean;
   colors: { background: string; surface: string; text: string; ring: string; lift: string };
@@ -156,11 +164,25 @@ export type MapProps = {
 
 export type ModalLayerProps = {
   accessibilityLabel: string;
-  onRequestClose(): void;
+  onRequestClose: () => void;
   children: ReactNode;
 };
 
+/** The props that React Native's virtualized lists have in common. */
+export type ListProps<Item> = {
+  data: readonly Item[];
+  renderItem: (info: { item: Item; index: number }) => ReactElement;
+  ListHeaderComponent: ReactElement;
+  ListEmptyComponent: ReactElement;
+  ListFooterComponent: ReactElement;
+  contentContainerStyle: ViewStyle;
+  refreshing: boolean;
+  onRefresh: () => void;
+};
+
 export type PlatformComponents = {
+  /** Keys its rows by index, so that a re-sort updates the mounted rows in place. */
+  List: <Item>(props: ListProps<Item>) => ReactElement;
   Slider: ComponentType<SliderProps>;
   /** Fills its parent. */
   Map: ComponentType<MapProps>;

@@ -37,7 +37,11 @@ function parseTrip(
   return { overrides: { trip: problem === null ? createTrip(range.data) : null }, problem };
 }
 
-/** `value` has one digit for each factor, in the order of `FACTORS`. */
+/** One digit for each factor, in the order of `FACTORS`. */
+export function encodeWeights(weights: Weights): string {
+  return FACTORS.map((factor) => weights[factor]).join('');
+}
+
 function parseWeights(value: string | undefined): ParsedAddress {
   if (!value) return NOTHING_PARSED;
   if (!/^[0-5]{5}$/.test(value)) return { overrides: {}, problem: 'invalidWeights' };
@@ -64,9 +68,11 @@ export function parseAddress(url: string, today: IsoDate): ParsedAddress {
   };
 }
 
-/** Reads a comma-separated list of slugs, ignoring case, spaces and repeats. */
-export function parseResortIds(value: string): ResortId[] {
-  const resortIds = value.split(',').map((slug) => slug.trim().toLowerCase());
+/** Reads comma-separated slugs, ignoring case, spaces and repeats. A repeated parameter is an array. */
+export function parseResortIds(value: string | readonly string[]): ResortId[] {
+  const resortIds = String(value)
+    .split(',')
+    .map((slug) => slug.trim().toLowerCase());
   return [...new Set(resortIds)].filter((resortId) => resortId !== '');
 }
 
@@ -85,8 +91,7 @@ export function buildRankingPath(
   weights: Weights,
   trip: DateRange | null,
 ): string {
-  const digits = FACTORS.map((factor) => weights[factor]).join('');
-  return buildPath('/', { region: regionId, weights: digits }, trip);
+  return buildPath('/', { region: regionId, weights: encodeWeights(weights) }, trip);
 }
 
 export function buildResortPath(resortId: ResortId, trip: DateRange | null): string {

@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import sumBy from 'lodash/sumBy';
 import { addDays, countDaysBetween, getDateAtOffset, type IsoDate } from './dates';
 import type { ResortId } from './resort';
 
@@ -36,6 +37,11 @@ export type Conditions = {
 };
 
 export type ConditionsByResort = Readonly<Record<ResortId, Conditions>>;
+
+/** Unknown days count as 0. */
+export function sumSnowfallCm(days: readonly DayWeather[]): number {
+  return sumBy(days, (day) => day.snowfallCm ?? 0);
+}
 
 /** The resort-local date on which `conditions` was fetched. */
 export function getFetchDate(conditions: Conditions): IsoDate {

@@ -42,3 +42,7 @@ export function isDateInRange(date: IsoDate, { from, to }: DateRange): boolean {
 export function getWeekday(date: IsoDate): number {
   return new Date(date).getUTCDay();
 }
+
+export function isSameRange(first: DateRange, second: DateRange): boolean {
+  return first.from === second.from && first.to === second.to;
+}

@@ -1,4 +1,6 @@
+import { getBounds, getBoundsOfDistance } from 'geolib';
 import type { Coordinates } from './geo';
+import type { RegionId } from './regions';
 import type { LiftLine } from './surroundings';
 
 export type MapBounds = { southWest: Coordinates; northEast: Coordinates };
@@ -29,3 +31,22 @@ export type MapScene = {
   pins: readonly MapPin[];
   dots: readonly MapDot[];
 };
+
+/** `points` must not be empty. */
+export function getBoundsOfPoints(points: readonly Coordinates[]): MapBounds {
+  const { minLat, minLng, maxLat, maxLng } = getBounds([...points]);
+  return { southWest: { lat: minLat, lon: minLng }, northEast: { lat: maxLat, lon: maxLng } };
+}
+
+/** The corners of the square that contains a circle. */
+export function listCircleCorners(center: Coordinates, radiusM: number): Coordinates[] {
+  return getBoundsOfDistance(center, radiusM).map(({ latitude, longitude }) => ({
+    lat: latitude,
+    lon: longitude,
+  }));
+}
+
+/** Base maps of China use GCJ-02, which shifts WGS-84 points by up to 700 m. */
+export function canShowTiles(regionId: RegionId): boolean {
+  return regionId !== 'china';
+}

@@ -8,7 +8,7 @@ export type PassCoverage = {
   pass: Pass;
   validDates: IsoDate[];
   dayLimit: number;
-  status: 'covered' | 'checkTerms' | 'dayLimit' | 'blackout' | 'notValid';
+  status: 'covered' | 'checkTerms' | 'dayLimit' | 'blackout' | 'notValid' | 'partlyValid';
 };
 
 const FIRST_MONTH_OF_NORTHERN_SEASON = 8;
@@ -60,7 +60,8 @@ function getCoverage(
   const coverage = { pass, validDates, dayLimit };
 
   if (dates.some((date) => isBlackedOut(access, date))) return { ...coverage, status: 'blackout' };
-  if (validDates.length < dates.length) return { ...coverage, status: 'notValid' };
+  if (validDates.length === 0) return { ...coverage, status: 'notValid' };
+  if (validDates.length < dates.length) return { ...coverage, status: 'partlyValid' };
   if (dayLimit < dates.length) return { ...coverage, status: 'dayLimit' };
   if (hasUncertainTerms(access, resort, dates)) return { ...coverage, status: 'checkTerms' };
   return { ...coverage, status: 'covered' };

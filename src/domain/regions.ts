@@ -16,3 +16,9 @@ export const HEMISPHERE_BY_REGION: Record<RegionId, Hemisphere> = {
   'australia-nz': 'S',
   'south-america': 'S',
 };
+
+/** `null` if `items` is empty or spans several regions. */
+export function findCommonRegionId(items: readonly { regionId: RegionId }[]): RegionId | null {
+  const regionId = items[0]?.regionId ?? null;
+  return items.every((item) => item.regionId === regionId) ? regionId : null;
+}

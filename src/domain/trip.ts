@@ -2,6 +2,7 @@ import {
   addDays,
   countDaysBetween,
   getWeekday,
+  isSameRange,
   SATURDAY,
   SUNDAY,
   type DateRange,
@@ -14,6 +15,9 @@ export const MAX_PARTY_SIZE = 20;
 
 /** The range holds the ski days. A `nightCount` of 0 is a day trip. */
 export type Trip = DateRange & { nightCount: number };
+
+/** "Now" scores the recent past and the next three days; a trip scores its own dates. */
+export type ScoringMode = 'now' | 'trip';
 
 export type Party = { skierCount: number; roomCount: number };
 
@@ -51,6 +55,10 @@ export function findDateRangeProblem(range: DateRange, today: IsoDate): DateRang
   if (range.to < range.from) return 'reversedDates';
   if (countDaysBetween(range.from, range.to) >= MAX_TRIP_DAY_COUNT) return 'tripTooLong';
   if (range.to < today) return 'pastDates';
-  if (countDaysBetween(today, range.to) > MAX_TRIP_LEAD_DAY_COUNT) return 'tooFarAhead';
+  if (countDaysBetween(today, range.from) > MAX_TRIP_LEAD_DAY_COUNT) return 'tooFarAhead';
   return null;
+}
+
+export function findShortcut(range: DateRange, today: IsoDate): TripShortcut | undefined {
+  return TRIP_SHORTCUTS.find((shortcut) => isSameRange(range, getShortcutRange(shortcut, today)));
 }

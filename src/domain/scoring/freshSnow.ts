@@ -1,6 +1,6 @@
 import meanBy from 'lodash/meanBy';
 import sumBy from 'lodash/sumBy';
-import type { DayWeather } from '../conditions';
+import { sumSnowfallCm, type DayWeather } from '../conditions';
 import { countDaysBetween, type IsoDate } from '../dates';
 import { hasLiftClosingGusts } from './weather';
 
@@ -45,7 +45,7 @@ export function getTripFreshSnow(
 
   const contributingDays = [...new Set(knownSkiDays.flatMap(listContributingDays))];
   return {
-    totalCm: sumBy(contributingDays, (day) => day.snowfallCm ?? 0),
+    totalCm: sumSnowfallCm(contributingDays),
     scoredCm: meanBy(knownSkiDays, getSkiableCm),
   };
 }

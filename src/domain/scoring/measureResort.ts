@@ -1,7 +1,7 @@
 import type { Conditions } from '../conditions';
 import { getDateAtOffset, type IsoDate } from '../dates';
 import { getDistanceM, type Coordinates } from '../geo';
-import { convertMoney, type ExchangeRates } from '../money';
+import { convertMoney, type ExchangeRates, type Money } from '../money';
 import { countPaidDays, listPassCoverage, type PassCoverage } from '../passes';
 import type { Pass, Resort } from '../resort';
 import { isInSeason } from '../season';
@@ -28,6 +28,7 @@ export type MeasuredResort = {
   skiDayCount: number;
   paidDayCount: number;
   /** The ticket price in Now. On a trip, the mean cost of a ski day after pass coverage. */
+  dailyTicket: Money;
   dailyTicketEur: number;
   nightlyLodgingEur: number | null;
   distanceKm: number | null;
@@ -55,6 +56,8 @@ export function measureResort(
   const passCoverage = listPassCoverage(resort, heldPasses, skiDates);
   const paidDayCount = countPaidDays(passCoverage, skiDates);
   const paidFraction = tripDates === null ? 1 : paidDayCount / tripDates.length;
+  const { price } = resort.ticket;
+  const dailyTicket = { ...price, amount: price.amount * paidFraction };
 
   return {
     resort,
@@ -64,7 +67,8 @@ export function measureResort(
     passCoverage,
     skiDayCount: skiDates.length,
     paidDayCount,
-    dailyTicketEur: convertMoney(resort.ticket.price, 'EUR', rates).amount * paidFraction,
+    dailyTicket,
+    dailyTicketEur: convertMoney(dailyTicket, 'EUR', rates).amount,
     nightlyLodgingEur: resort.lodging && convertMoney(resort.lodging.nightly, 'EUR', rates).amount,
     distanceKm: origin && getResortDistanceKm(resort, origin),
   };

@@ -1,7 +1,12 @@
-import { FORECAST_DAY_COUNT, type Conditions, type DayWeather } from '../conditions';
+import {
+  FORECAST_DAY_COUNT,
+  PAST_DAY_COUNT,
+  type Conditions,
+  type DayWeather,
+} from '../conditions';
 import { isDateInRange, type IsoDate } from '../dates';
 import type { Resort } from '../resort';
-import type { Trip } from '../trip';
+import type { ScoringMode, Trip } from '../trip';
 import { getTripFreshSnow, type FreshSnow } from './freshSnow';
 import { summarizeSnow, type SnowSummary } from './snow';
 import { summarizeWeather, type WeatherSummary } from './weather';
@@ -13,7 +18,8 @@ export type When = { nowMs: number; trip: Trip | null };
 
 /** A resort's conditions, read for one window. */
 export type Outlook = {
-  conditions: Conditions;
+  mode: ScoringMode;
+  pastDays: DayWeather[];
   /** From the resort's current date on. Never empty. */
   forecastDays: DayWeather[];
   snow: SnowSummary;
@@ -31,17 +37,18 @@ export function getOutlook(
   const { days } = conditions;
   const forecastDays = days.filter((day) => day.date >= today).slice(0, FORECAST_DAY_COUNT);
   if (forecastDays.length === 0) return null;
-  const snow = summarizeSnow(conditions, today, nowMs);
+  const pastDays = days.filter((day) => day.date < today).slice(-PAST_DAY_COUNT);
+  const snow = summarizeSnow(conditions, pastDays, today, nowMs);
 
   if (trip === null) {
     const recentCm = snow.snowfall72hCm;
     const freshSnow = recentCm === null ? null : { totalCm: recentCm, scoredCm: recentCm };
     const weather = summarizeWeather(forecastDays.slice(0, NOW_WEATHER_DAY_COUNT), resort, 'now');
-    return { conditions, forecastDays, snow, freshSnow, weather };
+    return { mode: 'now', pastDays, forecastDays, snow, freshSnow, weather };
   }
 
   const skiDays = days.filter((day) => isDateInRange(day.date, trip));
   const freshSnow = getTripFreshSnow(days, skiDays, today);
   const weather = summarizeWeather(skiDays, resort, 'trip');
-  return { conditions, forecastDays, snow, freshSnow, weather };
+  return { mode: 'trip', pastDays, forecastDays, snow, freshSnow, weather };
 }

@@ -1,3 +1,4 @@
+import type { ScoringMode } from '../trip';
 import type { Weights } from '../weights';
 import type { FactorScores, ScoredResort } from './scoreFactors';
 
@@ -43,7 +44,7 @@ function compareRanked(first: RankedResort, second: RankedResort): number {
 export function rankResorts(
   resorts: readonly ScoredResort[],
   weights: Weights,
-  mode: 'now' | 'trip',
+  mode: ScoringMode,
 ): RankedResort[] {
   const demotesOutOfSeason = mode === 'trip' || weights.snow > 0 || weights.weather > 0;
   return resorts

@@ -19,14 +19,17 @@ export type ScoringContext = Omit<MeasureContext, 'tripDates'> &
 /** Each score is 0 to 100. A factor without data scores 0. */
 export type FactorScores = Record<Factor, number>;
 
-export type ScoredResort = MeasuredResort & { isInField: boolean; scores: FactorScores };
-
-export type ScoredRegion = {
-  /** Every resort of the region, on the scales of the field. */
-  resorts: ScoredResort[];
-  /** The factors that can count towards a total in this context. */
-  activeFactors: Factor[];
+export type ScoredResort = MeasuredResort & {
+  isInField: boolean;
+  scores: FactorScores;
+  /** The factors that can count towards a total. They are the same for the whole region. */
+  activeFactors: readonly Factor[];
 };
+
+/** `null` if `factor` does not count. */
+export function getActiveScore(scored: ScoredResort, factor: Factor): number | null {
+  return scored.activeFactors.includes(factor) ? scored.scores[factor] : null;
+}
 
 function createScorer(field: readonly MeasuredResort[]): (resort: MeasuredResort) => FactorScores {
   function listKnown(getValue: (resort: MeasuredResort) => number | null | undefined): number[] {
@@ -83,7 +86,7 @@ export function scoreFactors(
   resorts: readonly Resort[],
   conditionsByResort: ConditionsByResort,
   context: ScoringContext,
-): ScoredRegion {
+): ScoredResort[] {
   const measureContext = { ...context, tripDates: context.trip && listDates(context.trip) };
   const measuredResorts = resorts.map((resort) =>
     measureResort(resort, conditionsByResort[resort.id], measureContext),
@@ -95,12 +98,12 @@ export function scoreFactors(
     ),
   );
 
-  return {
-    resorts: measuredResorts.map((measured) => ({
-      ...measured,
-      isInField: isInField(measured.resort, context),
-      scores: scoreResort(measured),
-    })),
-    activeFactors: listActiveFactors(context, measuredResorts),
-  };
+  const activeFactors = listActiveFactors(context, measuredResorts);
+
+  return measuredResorts.map((measured) => ({
+    ...measured,
+    isInField: isInField(measured.resort, context),
+    scores: scoreResort(measured),
+    activeFactors,
+  }));
 }

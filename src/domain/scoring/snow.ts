@@ -1,6 +1,5 @@
-import sumBy from 'lodash/sumBy';
 import takeRightWhile from 'lodash/takeRightWhile';
-import { getFetchDate, PAST_DAY_COUNT, type Conditions, type DayWeather } from '../conditions';
+import { getFetchDate, sumSnowfallCm, type Conditions, type DayWeather } from '../conditions';
 import { countDaysBetween, DAY_MS, type IsoDate } from '../dates';
 
 const SNOW_DAY_CM = 1;
@@ -12,13 +11,9 @@ const LASTING_SNOWFALL_CM = 30;
 export type SnowSummary = {
   baseCm: number | null;
   snowfall72hCm: number | null;
-  /** 0 is today. `null` if no day of the past `PAST_DAY_COUNT` had snow. */
+  /** 0 is today. `null` if none of the past 14 days had snow. */
   daysSinceSnowfall: number | null;
 };
-
-function sumSnowfallCm(days: readonly DayWeather[]): number {
-  return sumBy(days, (day) => day.snowfallCm ?? 0);
-}
 
 function getPlausibleBaseCm(baseCm: number | null, pastDays: readonly DayWeather[]): number | null {
   if (baseCm === null || baseCm > MAX_PLAUSIBLE_BASE_CM) return null;
@@ -51,8 +46,12 @@ function countDaysSinceSnowfall(
   return lastSnowDay ? countDaysBetween(lastSnowDay.date, today) : null;
 }
 
-export function summarizeSnow(conditions: Conditions, today: IsoDate, nowMs: number): SnowSummary {
-  const pastDays = conditions.days.filter((day) => day.date < today).slice(-PAST_DAY_COUNT);
+export function summarizeSnow(
+  conditions: Conditions,
+  pastDays: readonly DayWeather[],
+  today: IsoDate,
+  nowMs: number,
+): SnowSummary {
   return {
     baseCm: getPlausibleBaseCm(conditions.snowBaseCm, pastDays),
     snowfall72hCm: getSnowfall72hCm(conditions, pastDays, nowMs),

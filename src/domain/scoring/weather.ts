@@ -2,6 +2,7 @@ import mean from 'lodash/mean';
 import type { DayWeather } from '../conditions';
 import type { IsoDate } from '../dates';
 import type { Resort } from '../resort';
+import type { ScoringMode } from '../trip';
 
 const WINDY_KMH = 40;
 const LIFT_CLOSING_GUST_KMH = 80;
@@ -72,7 +73,7 @@ function scoreDay(hazards: readonly Hazard[], penalties: Record<Hazard, number>)
 export function summarizeWeather(
   days: readonly DayWeather[],
   resort: Resort,
-  mode: 'now' | 'trip',
+  mode: ScoringMode,
 ): WeatherSummary | null {
   const completeDays = days.flatMap((day) => {
     const hazards = listHazards(day, resort);
@@ -94,7 +95,7 @@ export function summarizeWeather(
 }
 
 /** At most one warning for gusts and one for rain. */
-export function listWarnings(weather: WeatherSummary | null): WeatherWarning[] {
+export function listWarnings(weather: WeatherSummary | null | undefined): WeatherWarning[] {
   const findFirstDate = (hazard: Hazard): IsoDate | undefined =>
     weather?.hazards.find((entry) => entry.hazard === hazard)?.firstDate;
   const gustDate = findFirstDate('gusts');

@@ -1,0 +1,24 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
+import type { Storage } from '../../ports';
+import { createStorePersister, createTaskQueue } from '../storePersister';
+
+/** Keeps each store as JSON in its own table, so that a user edit does not rewrite the cache. */
+export function createSqliteStorage(database: SQLiteDatabase): Storage {
+  // One queue for the connection, because VACUUM fails while a transaction is open.
+  const enqueue = createTaskQueue();
+  return {
+    createPersister: (name, store) =>
+      createStorePersister({
+        createPersister: (onError) =>
+          createExpoSqlitePersister(store, database, name, undefined, onError),
+        enqueue,
+        autoLoads: false,
+      }),
+    compact: () =>
+      enqueue(() => database.execAsync('VACUUM')).then(
+        () => 'compacted',
+        () => 'failed',
+      ),
+  };
+}

@@ -1,0 +1,89 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useLocalization } from '../../i18n/localization';
+import { usePorts } from '../../state/hooks';
+import { useIsMotionReduced } from '../../ui/motion';
+import { useTheme, type Theme } from '../../ui/theme';
+import { AboutScreen } from '../about/AboutScreen';
+import { CompareScreen } from '../compare/CompareScreen';
+import { FiltersSheet } from '../filters/FiltersSheet';
+import { LodgingScreen } from '../lodging/LodgingScreen';
+import { MediaScreen } from '../media/MediaScreen';
+import { PassesScreen } from '../passes/PassesScreen';
+import { RankingScreen } from '../ranking/RankingScreen';
+import { RegionMapScreen } from '../regionMap/RegionMapScreen';
+import { ResortScreen } from '../resort/ResortScreen';
+import { SearchScreen } from '../search/SearchScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { ShortlistSheet } from '../shortlist/ShortlistSheet';
+import { TripSheet } from '../trip/TripSheet';
+import { WeightsSheet } from '../weights/WeightsSheet';
+import { CrashScreen } from './CrashScreen';
+import { createLinking } from './linking';
+import { NotFoundScreen } from './NotFoundScreen';
+import type { RouteParams } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+// Restarting at the current address could repeat the error.
+const RESTART_STATE = { routes: [{ name: 'Ranking' }] };
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+function getNavigationTheme({ isDark, color }: Theme): NavigationTheme {
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: color.background } };
+}
+
+export function RootNavigator(): ReactElement {
+  const { links } = usePorts();
+  const { t } = useLocalization();
+  const theme = useTheme();
+  const animation = useIsMotionReduced() ? 'fade' : 'default';
+  const [hasRestarted, setHasRestarted] = useState(false);
+  const linking = useMemo(() => createLinking(links), [links]);
+
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setHasRestarted(true)}>
+      <NavigationContainer
+        linking={linking}
+        theme={getNavigationTheme(theme)}
+        initialState={hasRestarted ? RESTART_STATE : undefined}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false, title: t('appName'), animation }}>
+          <Stack.Screen name="Ranking" component={RankingScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="RegionMap" component={RegionMapScreen} />
+          <Stack.Screen name="Resort" component={ResortScreen} />
+          <Stack.Screen name="Lodging" component={LodgingScreen} />
+          <Stack.Screen name="Media" component={MediaScreen} />
+          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="Passes" component={PassesScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="NotFound" component={NotFoundScreen} />
+          <Stack.Group screenOptions={SHEET_OPTIONS}>
+            <Stack.Screen name="Weights" component={WeightsSheet} />
+            <Stack.Screen name="Trip" component={TripSheet} />
+            <Stack.Screen name="Filters" component={FiltersSheet} />
+            <Stack.Screen name="Shortlist" component={ShortlistSheet} />
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ErrorBoundary>
+  );
+}

@@ -1,0 +1,47 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { MAX_ADDRESS_LENGTH } from '../../domain/address';
+import type { Links } from '../../ports';
+import type { RouteParams } from './routes';
+
+const NOT_FOUND_PATH = '/not-found';
+
+const config: LinkingOptions<RouteParams>['config'] = {
+  initialRouteName: 'Ranking',
+  screens: {
+    Ranking: '',
+    Weights: 'weights',
+    Trip: 'trip',
+    Filters: 'filters',
+    Shortlist: 'shortlist',
+    Search: 'search',
+    RegionMap: 'map',
+    Resort: 'resort/:resortId',
+    Lodging: 'resort/:resortId/lodging',
+    Media: 'resort/:resortId/media',
+    Compare: 'compare',
+    Passes: 'passes',
+    Settings: 'settings',
+    About: 'about',
+    NotFound: NOT_FOUND_PATH,
+  },
+};
+
+function parsePath(path: string): ReturnType<typeof getStateFromPath> {
+  if (path.length > MAX_ADDRESS_LENGTH) return undefined;
+  try {
+    return getStateFromPath(path, config);
+  } catch {
+    // Malformed percent-encoding throws a URIError.
+    return undefined;
+  }
+}
+
+export function createLinking(links: Links): LinkingOptions<RouteParams> {
+  return {
+    prefixes: ['wheretoski://', links.appUrlPrefix],
+    config,
+    getInitialURL: () => links.getInitialUrl(),
+    subscribe: (listener) => links.subscribeToUrls(listener),
+    getStateFromPath: (path) => parsePath(path) ?? parsePath(NOT_FOUND_PATH),
+  };
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ResortId } from '../../domain/resort';
+
+export type RouteParams = {
+  /** These mirror the app state into the address. The `applyAddress` action reads addresses. */
+  Ranking: { region: string; from?: string; to?: string; weights?: string } | undefined;
+  Weights: undefined;
+  Trip: undefined;
+  Filters: undefined;
+  Shortlist: undefined;
+  Search: undefined;
+  RegionMap: undefined;
+  Resort: { resortId: ResortId };
+  Lodging: { resortId: ResortId };
+  Media: { resortId: ResortId };
+  /** `resorts` is a comma-separated list. Without it, the screen shows the saved shortlist. */
+  Compare: { resorts?: string } | undefined;
+  /** With `purpose: 'filter'`, choosing a pass also turns on "Passes only". */
+  Passes: { purpose: 'filter' } | undefined;
+  Settings: undefined;
+  About: undefined;
+  NotFound: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<RouteParams> {
+  return useNavigation();
+}

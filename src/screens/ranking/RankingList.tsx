@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { RankedResort } from '../../domain/scoring/rank';
+import { useLocalization } from '../../i18n/localization';
+import { useActions, useAppState, usePorts } from '../../state/hooks';
+import { selectRegionId } from '../../state/selectors/preferences';
+import { useRanking } from '../../state/useRanking';
+import { FLOATING_BAR_CLEARANCE } from '../../ui/FloatingButton';
+import { useGutterWidth } from '../../ui/layout';
+import { SectionHeading } from '../../ui/SectionHeading';
+import { space } from '../../ui/theme';
+import { EmptyRanking } from '../shared/EmptyRanking';
+import { ResortRow } from '../shared/ResortRow';
+import { RankingFooter } from './RankingFooter';
+import { RankingNotices } from './RankingNotices';
+import { SHARED_TOP_COUNT, ShareTopButton } from './ShareTopButton';
+import { useReorderTransition } from './useReorderTransition';
+
+export function RankingList(): ReactElement {
+  const { t } = useLocalization();
+  const { List } = usePorts().components;
+  const { refreshNow } = useActions();
+  const regionId = useAppState(selectRegionId);
+  const rows = useRanking();
+  const getTransitionStyle = useReorderTransition(rows);
+  const gutterWidth = useGutterWidth();
+  const { bottom } = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function handleRefresh(): void {
+    setIsRefreshing(true);
+    void refreshNow().then(() => setIsRefreshing(false));
+  }
+
+  function renderRow({ item, index }: { item: RankedResort; index: number }): ReactElement {
+    const startsOutOfSeason = item.isDemoted && !rows[index - 1]?.isDemoted;
+    return (
+      <>
+        {startsOutOfSeason && (
+          <View style={styles.heading}>
+            <SectionHeading title={t('ranking.outOfSeasonHeading')} />
+          </View>
+        )}
+        <Animated.View style={getTransitionStyle(item, index)}>
+          <ResortRow scored={item.scored} rank={index + 1} total={item.total} />
+        </Animated.View>
+        {index + 1 === SHARED_TOP_COUNT && <ShareTopButton />}
+      </>
+    );
+  }
+
+  return (
+    <List
+      // A new region starts at the top.
+      key={regionId}
+      data={rows}
+      renderItem={renderRow}
+      ListHeaderComponent={<RankingNotices />}
+      ListEmptyComponent={<EmptyRanking />}
+      ListFooterComponent={<RankingFooter />}
+      contentContainerStyle={{
+        paddingHorizontal: gutterWidth,
+        paddingBottom: bottom + FLOATING_BAR_CLEARANCE,
+      }}
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingBottom: space.sm } });

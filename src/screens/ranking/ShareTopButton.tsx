@@ -1,0 +1,35 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { buildRankingPath } from '../../domain/address';
+import { useLocalization } from '../../i18n/localization';
+import { useAppState } from '../../state/hooks';
+import { selectRegionId, selectToday, selectTrip } from '../../state/selectors/preferences';
+import { useEffectiveWeights, useRanking } from '../../state/useRanking';
+import { Button } from '../../ui/Button';
+import { useShare } from '../shared/useShare';
+
+export const SHARED_TOP_COUNT = 5;
+
+export function ShareTopButton(): ReactElement {
+  const { t, formatDateRange } = useLocalization();
+  const shareContent = useShare();
+  const rows = useRanking();
+  const weights = useEffectiveWeights();
+  const regionId = useAppState(selectRegionId);
+  const trip = useAppState(selectTrip);
+  const today = useAppState(selectToday);
+
+  function shareTopResorts(): void {
+    const dates = formatDateRange(trip ?? { from: today, to: today });
+    shareContent({
+      heading: t('share.rankingHeading', { region: t(`regions.${regionId}`), dates }),
+      resorts: rows.slice(0, SHARED_TOP_COUNT).map(({ scored }) => scored),
+      isNumbered: true,
+      path: buildRankingPath(regionId, weights, trip),
+    });
+  }
+
+  return (
+    <Button variant="plain" icon={Share} label={t('share.topFive')} onPress={shareTopResorts} />
+  );
+}

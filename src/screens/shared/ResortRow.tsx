@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getActiveScore, type ScoredResort } from '../../domain/scoring/scoreFactors';
+import { FACTORS } from '../../domain/weights';
+import { useLocalization } from '../../i18n/localization';
+import { formatScore } from '../../i18n/resortText';
+import { useAppState } from '../../state/hooks';
+import { AppText } from '../../ui/AppText';
+import { commonStyles } from '../../ui/commonStyles';
+import { FactorBar } from '../../ui/FactorBar';
+import { FactorIcon } from '../../ui/FactorIcon';
+import { PassBadges, WarningBadges } from '../../ui/ResortBadges';
+import { SnowBars } from '../../ui/SnowBars';
+import { createThemedStyles, space } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useAppNavigation } from '../navigation/routes';
+import { FavouriteButton } from './FavouriteButton';
+import { getResortRowText } from './resortRowText';
+import { useToggleShortlisted } from './useToggleShortlisted';
+
+/** Every row uses the same scale, so that strips compare at a glance. */
+const STRIP_MAX_CM = 25;
+
+type ResortRowProps = { scored: ScoredResort; rank: number; total: number | null };
+
+export function ResortRow({ scored, rank, total }: ResortRowProps): ReactElement {
+  const { resort, outlook, scores, today } = scored;
+  const styles = useStyles();
+  const localization = useLocalization();
+  const { t } = localization;
+  const navigation = useAppNavigation();
+  const toggleShortlisted = useToggleShortlisted();
+  const isPending = useAppState((state) => state.pendingResortIds.has(resort.id));
+  const text = getResortRowText(scored, isPending, localization);
+  const spokenSentence = t('row.spoken', {
+    rank,
+    name: text.name,
+    total: formatScore(total),
+    details: text.spokenDetails,
+    scores: text.spokenScores,
+  });
+
+  return (
+    <View testID="resort-row" style={styles.row}>
+      <Touchable
+        aria-label={spokenSentence}
+        accessibilityActions={[{ name: 'longpress', label: t('compare.title') }]}
+        onAccessibilityAction={() => toggleShortlisted(resort.id)}
+        onLongPress={() => toggleShortlisted(resort.id)}
+        onPress={() => navigation.navigate('Resort', { resortId: resort.id })}
+        style={styles.button}
+      >
+        <AppText testID="resort-rank" variant="figure" tone="muted" style={styles.rank}>
+          {rank}
+        </AppText>
+        <View style={commonStyles.fill}>
+          <View style={styles.heading}>
+            <View style={commonStyles.fill}>
+              <View style={commonStyles.wrappingRow}>
+                <AppText testID="resort-name" variant="strong" style={commonStyles.shrink}>
+                  {text.name}
+                </AppText>
+                <PassBadges coverages={scored.passCoverage} />
+              </View>
+              <View style={commonStyles.wrappingRow}>
+                <AppText variant="caption" tone="muted" style={commonStyles.shrink}>
+                  {text.locationLine}
+                </AppText>
+                <WarningBadges outlook={outlook} />
+              </View>
+            </View>
+            <AppText testID="resort-total" variant="score">
+              {formatScore(total)}
+            </AppText>
+          </View>
+          <View style={styles.factors}>
+            {FACTORS.map((factor) => (
+              <View key={factor} style={styles.factor}>
+                <FactorIcon factor={factor} size={13} />
+                <FactorBar factor={factor} score={getActiveScore(scored, factor)} />
+              </View>
+            ))}
+          </View>
+          <View style={styles.snow}>
+            <AppText variant="caption" tone="muted" style={commonStyles.fill}>
+              {text.snowLine}
+            </AppText>
+            {outlook && (
+              <SnowBars
+                days={outlook.forecastDays}
+                today={today}
+                maxCm={STRIP_MAX_CM}
+                width={98}
+                height={20}
+              />
+            )}
+          </View>
+        </View>
+      </Touchable>
+      <View style={styles.favourite}>
+        <FavouriteButton resort={resort} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ color }) => ({
+  row: { borderBottomWidth: 1, borderBottomColor: color.line, backgroundColor: color.card },
+  button: { flexDirection: 'row', paddingHorizontal: space.lg, paddingVertical: 10 },
+  rank: { minWidth: 26, paddingTop: space.xxs, paddingRight: space.xs, fontWeight: '600' },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.sm,
+    minHeight: 42,
+    paddingRight: 32,
+  },
+  factors: { flexDirection: 'row', gap: space.sm, paddingVertical: space.xs },
+  factor: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  snow: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, minHeight: 20 },
+  favourite: { position: 'absolute', top: space.xs, right: space.xs },
+}));

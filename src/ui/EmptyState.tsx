@@ -1,0 +1,35 @@
+import MountainSnow from 'lucide-react-native/icons/mountain-snow';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
+import { commonStyles } from './commonStyles';
+import { space, useTheme } from './theme';
+
+export function EmptyState({
+  message,
+  action,
+}: {
+  message: string;
+  action?: ButtonAction;
+}): ReactElement {
+  const { color } = useTheme();
+  return (
+    <View style={styles.container}>
+      <MountainSnow size={40} strokeWidth={1.5} color={color.textMuted} />
+      <AppText aria-live="polite" style={commonStyles.centeredText}>
+        {message}
+      </AppText>
+      {action && <Button variant="primary" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+    paddingVertical: 40,
+  },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
+import { createThemedStyles, radius, space } from './theme';
+
+type NoticeProps = {
+  message: string;
+  tone?: 'info' | 'warning';
+  actions?: readonly ButtonAction[];
+};
+
+export function Notice({ message, tone = 'info', actions }: NoticeProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      role={tone === 'warning' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, styles[tone]]}
+    >
+      <AppText
+        variant="caption"
+        tone={tone === 'warning' ? 'warning' : 'default'}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {actions?.map((action) => (
+        <Button key={action.label} variant="plain" {...action} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ color }) => ({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginBottom: space.sm,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.md,
+  },
+  info: { backgroundColor: color.accentSoft },
+  warning: { backgroundColor: color.warningSoft },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, padding: space.sm },
+}));
