@@ -1,5 +1,5 @@
 // Usage: tsx scripts/checkBundles.ts EXPORT_DIRECTORY
-// Fails if a bundle of `expo export --source-maps` contains a file of dev/ or test/.
+// Fails if a bundle of `expo export --source-maps --no-bytecode` contains a file of dev/ or test/.
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
