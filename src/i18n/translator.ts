@@ -25,7 +25,7 @@ function createTranslator(language: Language, messages: Messages): Translator {
   return { language, t: instance.getFixedT(language) };
 }
 
-export const englishTranslator: Translator = createTranslator('en', en);
+export const englishTranslator = createTranslator('en', en);
 
 /** On the web, rejects if the messages of `language` cannot be downloaded. */
 export async function loadTranslator(language: Language): Promise<Translator> {

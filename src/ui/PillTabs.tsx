@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './ChipGroup';
+import { ChipScroller } from './ChipScroller';
 import { useIsMotionReduced } from './motion';
-import { space } from './theme';
 
 /** Leaves the end of the previous pill in view, which shows that the row scrolls. */
 const SCROLL_MARGIN = 56;
@@ -21,13 +21,7 @@ export function PillTabs<Value>({ choices, value, onChange }: ChoiceProps<Value>
   }, [scrollX, isMotionReduced]);
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
+    <ChipScroller ref={scrollRef}>
       {choices.map((choice, index) => (
         <View
           key={index}
@@ -43,11 +37,6 @@ export function PillTabs<Value>({ choices, value, onChange }: ChoiceProps<Value>
           />
         </View>
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: space.sm, paddingHorizontal: space.lg },
-});

@@ -44,12 +44,16 @@ export function hasLiftClosingGusts(day: DayWeather): boolean {
 }
 
 /** The highest part of the mountain that gets rain. `verticalM` is summit minus first lift. */
-function findRainHazard({ precipitationMm, tMaxC }: DayWeather, verticalM: number): Hazard | null {
+function findRainHazard(
+  { precipitationMm, tMinC, tMaxC }: DayWeather,
+  verticalM: number,
+): Hazard | null {
   if (precipitationMm === null || tMaxC === null || precipitationMm < WET_DAY_MM) return null;
   if (tMaxC > RAIN_ABOVE_C) return 'rain';
   if (tMaxC + (LAPSE_RATE_C_PER_M * verticalM) / 2 > RAIN_ABOVE_C) return 'midMountainRain';
-  if (tMaxC + LAPSE_RATE_C_PER_M * verticalM > RAIN_ABOVE_C) return 'firstLiftRain';
-  return null;
+  // Valleys briefly exceed the threshold on most snow days, so the first lift uses the daily mean.
+  const meanC = ((tMinC ?? tMaxC) + tMaxC) / 2;
+  return meanC + LAPSE_RATE_C_PER_M * verticalM > RAIN_ABOVE_C ? 'firstLiftRain' : null;
 }
 
 /** Returns `null` if `day` lacks a value that the specified penalties need. */

@@ -161,7 +161,6 @@ export const en = {
   },
   filters: {
     title: 'Filters',
-    titleWithCount: 'Filters · {{number}}',
     passesOnly: 'Passes only',
     favouritesOnly: 'Favourites only',
     show: 'Show',
@@ -352,6 +351,7 @@ export const en = {
     affiliate: 'Affiliate',
     empty: 'No lodging listed for this resort',
     emptyBase: 'No lodging listed near this lift',
+    showAll: 'Show all {{number}}',
     searchMore: 'Search for more places at this lift',
     unnamedLift: 'Lift {{number}}',
     types: { hotel: 'Hotel', chalet: 'Chalet', apartment: 'Apartment', hostel: 'Hostel' },

@@ -53,7 +53,7 @@ export function CompareRow({ line, resorts, showsScores }: CompareRowProps): Rea
         )}
         {graphic}
         {line.factor && score !== null && (
-          <View style={styles.inline}>
+          <View style={[styles.inline, styles.scoreBar]}>
             <FactorBar factor={line.factor} score={score} />
             <AppText variant="badge" tone="muted">
               {formatScore(score)}
@@ -95,5 +95,6 @@ const useStyles = createThemedStyles(({ color }) => ({
     paddingVertical: space.xs,
     borderRadius: radius.sm,
   },
+  scoreBar: { marginTop: 'auto' },
   best: { backgroundColor: color.accentSoft },
 }));

@@ -13,6 +13,9 @@ import { space } from '../../ui/theme';
 import { LodgingList } from './LodgingList';
 import { LodgingMap } from './LodgingMap';
 
+/** More pins than this hide each other in a dense village. */
+const INITIAL_LODGING_COUNT = 10;
+
 type LodgingBrowserProps = { resort: Resort; surroundings: Surroundings };
 
 export function LodgingBrowser({ resort, surroundings }: LodgingBrowserProps): ReactElement {
@@ -22,7 +25,8 @@ export function LodgingBrowser({ resort, surroundings }: LodgingBrowserProps): R
   const gutterWidth = useGutterWidth();
   const [base, setBase] = useState(() => getDefaultBase(surroundings));
   const [selectedNumber, setSelectedNumber] = useState<number | null>(null);
-  const lodgings = listLodgings(base);
+  const [shownCount, setShownCount] = useState(INITIAL_LODGING_COUNT);
+  const lodgings = listLodgings(base).slice(0, shownCount);
   const hasAnyLodging = bases.some((other) => other.lodgings.length > 0);
 
   function getBaseName(namedBase: Base): string {
@@ -33,6 +37,7 @@ export function LodgingBrowser({ resort, surroundings }: LodgingBrowserProps): R
   function changeBase(newBase: Base): void {
     setBase(newBase);
     setSelectedNumber(null);
+    setShownCount(INITIAL_LODGING_COUNT);
   }
 
   return (
@@ -63,6 +68,7 @@ export function LodgingBrowser({ resort, surroundings }: LodgingBrowserProps): R
             base={base}
             lodgings={lodgings}
             selectedNumber={selectedNumber}
+            onShowAll={() => setShownCount(base.lodgings.length)}
             emptyMessage={t(hasAnyLodging ? 'lodging.emptyBase' : 'lodging.empty')}
           />
         </View>

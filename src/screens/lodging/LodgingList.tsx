@@ -24,10 +24,11 @@ type LodgingListProps = {
   lodgings: readonly ListedLodging[];
   selectedNumber: number | null;
   emptyMessage: string;
+  onShowAll: () => void;
 };
 
 export function LodgingList(props: LodgingListProps): ReactElement {
-  const { resort, base, lodgings, selectedNumber, emptyMessage } = props;
+  const { resort, base, lodgings, selectedNumber, emptyMessage, onShowAll } = props;
   const { t } = useLocalization();
   const openLink = useOpenLink();
   const { bookingAffiliateId: affiliateId } = usePorts();
@@ -77,6 +78,13 @@ export function LodgingList(props: LodgingListProps): ReactElement {
         ))}
         {lodgings.length === 0 && <EmptyState message={emptyMessage} />}
         <View style={styles.footer}>
+          {lodgings.length < base.lodgings.length && (
+            <Button
+              variant="plain"
+              label={t('lodging.showAll', { number: base.lodgings.length })}
+              onPress={onShowAll}
+            />
+          )}
           <Button
             icon={Search}
             label={t('lodging.searchMore')}

@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
-import { RING_RADII_M, type ListedLodging } from '../../domain/lodging';
-import {
-  canShowTiles,
-  getBoundsOfPoints,
-  listCircleCorners,
-  type MapPin,
-  type MapScene,
-} from '../../domain/mapScene';
+import { getLodgingBounds, RING_RADII_M, type ListedLodging } from '../../domain/lodging';
+import { canShowTiles, type MapPin, type MapScene } from '../../domain/mapScene';
 import type { Resort } from '../../domain/resort';
 import type { Base, LiftLine } from '../../domain/surroundings';
 import { useLocalization } from '../../i18n/localization';
@@ -14,8 +8,6 @@ import { useTheme } from '../../ui/theme';
 import { SceneMap } from '../shared/SceneMap';
 
 const LIFT_PIN_ID = 'lift';
-/** The first view covers the outer ring and this many of the nearest places. */
-const FITTED_LODGING_COUNT = 5;
 
 type LodgingMapProps = {
   resort: Resort;
@@ -49,10 +41,7 @@ export function LodgingMap(props: LodgingMapProps): ReactElement {
     accessibilityLabel: `${number}. ${lodging.name}`,
   }));
   const scene: MapScene = {
-    bounds: getBoundsOfPoints([
-      ...listCircleCorners(base.position, Math.max(...RING_RADII_M)),
-      ...lodgingPins.slice(0, FITTED_LODGING_COUNT).map((pin) => pin.position),
-    ]),
+    bounds: getLodgingBounds(base),
     showsTiles: canShowTiles(resort.regionId),
     lifts,
     rings: RING_RADII_M.map((radiusM) => ({

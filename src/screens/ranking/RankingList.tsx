@@ -14,8 +14,11 @@ import { EmptyRanking } from '../shared/EmptyRanking';
 import { ResortRow } from '../shared/ResortRow';
 import { RankingFooter } from './RankingFooter';
 import { RankingNotices } from './RankingNotices';
-import { SHARED_TOP_COUNT, ShareTopButton } from './ShareTopButton';
+import { ShareTopButton } from './ShareTopButton';
 import { useReorderTransition } from './useReorderTransition';
+
+/** The share button follows this rank, which keeps it off the first screen. */
+const SHARE_BUTTON_RANK = 10;
 
 export function RankingList(): ReactElement {
   const { t } = useLocalization();
@@ -45,7 +48,7 @@ export function RankingList(): ReactElement {
         <Animated.View style={getTransitionStyle(item, index)}>
           <ResortRow scored={item.scored} rank={index + 1} total={item.total} />
         </Animated.View>
-        {index + 1 === SHARED_TOP_COUNT && <ShareTopButton />}
+        {index + 1 === Math.min(rows.length, SHARE_BUTTON_RANK) && <ShareTopButton />}
       </>
     );
   }

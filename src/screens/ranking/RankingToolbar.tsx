@@ -1,29 +1,45 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { REGION_IDS } from '../../domain/regions';
 import { useLocalization } from '../../i18n/localization';
+import { joinFacts } from '../../i18n/resortText';
 import { useActions, useAppState } from '../../state/hooks';
-import { selectHeldPasses, selectRegionId } from '../../state/selectors/preferences';
+import { selectHeldPasses, selectRegionId, selectTrip } from '../../state/selectors/preferences';
 import { useActiveFilters } from '../../state/useRanking';
 import { Chip } from '../../ui/Chip';
+import { ChipScroller } from '../../ui/ChipScroller';
 import { PillTabs } from '../../ui/PillTabs';
-import { space } from '../../ui/theme';
 import { useAppNavigation } from '../navigation/routes';
 import { TripChip } from '../shared/TripChip';
 import { StatusLine } from './StatusLine';
+
+function FiltersChip(): ReactElement {
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const includesSmallHills = useAppState((state) => state.user.filters.includesSmallHills);
+  const filterCount = useActiveFilters().length + (includesSmallHills ? 1 : 0);
+  const countLabel = filterCount > 0 ? String(filterCount) : undefined;
+  const fullLabel = joinFacts([t('filters.title'), countLabel]);
+  // The dates of a trip take the room that the word would need.
+  const isCompact = useAppState(selectTrip) !== null;
+  return (
+    <Chip
+      icon={ListFilter}
+      label={isCompact ? countLabel : fullLabel}
+      accessibilityLabel={fullLabel}
+      onPress={() => navigation.navigate('Filters')}
+    />
+  );
+}
 
 export function RankingToolbar(): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const { setRegion, updateFilters } = useActions();
   const regionId = useAppState(selectRegionId);
-  const { passesOnly, favouritesOnly, includesSmallHills } = useAppState(
-    (state) => state.user.filters,
-  );
+  const { passesOnly, favouritesOnly } = useAppState((state) => state.user.filters);
   const holdsPass = useAppState(selectHeldPasses).length > 0;
-  const filterCount = useActiveFilters().length + (includesSmallHills ? 1 : 0);
 
   function togglePassesOnly(): void {
     if (passesOnly || holdsPass) updateFilters({ passesOnly: !passesOnly });
@@ -37,11 +53,7 @@ export function RankingToolbar(): ReactElement {
         value={regionId}
         onChange={setRegion}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipScroller>
         <TripChip />
         <Chip label={t('filters.passesOnly')} isSelected={passesOnly} onPress={togglePassesOnly} />
         <Chip
@@ -50,19 +62,9 @@ export function RankingToolbar(): ReactElement {
           isSelected={favouritesOnly}
           onPress={() => updateFilters({ favouritesOnly: !favouritesOnly })}
         />
-        <Chip
-          icon={ListFilter}
-          label={
-            filterCount === 0
-              ? t('filters.title')
-              : t('filters.titleWithCount', { number: filterCount })
-          }
-          onPress={() => navigation.navigate('Filters')}
-        />
-      </ScrollView>
+        <FiltersChip />
+      </ChipScroller>
       <StatusLine />
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { gap: space.sm, paddingHorizontal: space.lg } });

@@ -8,7 +8,7 @@ import { useEffectiveWeights, useRanking } from '../../state/useRanking';
 import { Button } from '../../ui/Button';
 import { useShare } from '../shared/useShare';
 
-export const SHARED_TOP_COUNT = 5;
+const SHARED_TOP_COUNT = 5;
 
 export function ShareTopButton(): ReactElement {
   const { t, formatDateRange } = useLocalization();

@@ -8,7 +8,8 @@ const SLIDE_DISTANCE = 18;
 type TransitionStyle = Animated.WithAnimatedValue<ViewStyle>;
 
 function createSlideStyle(remaining: Animated.Value, startOffset: number): TransitionStyle {
-  return { transform: [{ translateY: Animated.multiply(remaining, startOffset) }] };
+  const translateY = remaining.interpolate({ inputRange: [0, 1], outputRange: [0, startOffset] });
+  return { transform: [{ translateY }] };
 }
 
 /** After a re-sort, slides each moved row in from the direction of its previous position. */

@@ -6,6 +6,7 @@ import type { RankedResort } from '../../domain/scoring/rank';
 import { useLocalization } from '../../i18n/localization';
 import { useAppState } from '../../state/hooks';
 import { selectRegionId } from '../../state/selectors/preferences';
+import { selectTravelLimitKm } from '../../state/selectors/ranking';
 import { useListedResorts } from '../../state/useRanking';
 import { useTheme } from '../../ui/theme';
 import { SceneMap } from '../shared/SceneMap';
@@ -28,6 +29,9 @@ export function ResortDotsMap({
   const { color } = useTheme();
   const regionId = useAppState(selectRegionId);
   const listedResorts = useListedResorts();
+  const hasTravelLimit = useAppState(selectTravelLimitKm) !== null;
+  // Fitting only the rows within a travel limit would centre the tile requests on the user.
+  const fittedResorts = hasTravelLimit ? listedResorts : rows.map((row) => row.scored);
 
   const dots = rows.map((row) => {
     const value = getMetricValue(row, metric);
@@ -36,8 +40,7 @@ export function ResortDotsMap({
     return { id, position: center, color: scaleColor ?? color.outline, value };
   });
   const scene: MapScene = {
-    // Fitting only the rows within the travel limit would centre the tile requests on the user.
-    bounds: getBoundsOfPoints(listedResorts.map(({ resort }) => resort.center)),
+    bounds: getBoundsOfPoints(fittedResorts.map(({ resort }) => resort.center)),
     // At the scale of a region, the offset of Chinese base maps is under one pixel.
     showsTiles: true,
     lifts: [],

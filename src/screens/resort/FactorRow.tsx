@@ -17,7 +17,7 @@ export function FactorRow({ scored, factor, weight }: FactorRowProps): ReactElem
   const localization = useLocalization();
   const { t } = localization;
   const isNarrow = useIsNarrow();
-  const nameWidth = useScaledWidth(84);
+  const nameWidth = useScaledWidth(76);
   const scoreWidth = useScaledWidth(28);
   const score = getActiveScore(scored, factor);
 

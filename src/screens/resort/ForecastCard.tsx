@@ -26,6 +26,12 @@ const ICON_BY_SKY: Record<Sky, LucideIcon> = {
   cloud: Cloud,
 };
 
+function SkyIcon({ sky }: { sky: Sky }): ReactElement {
+  const { color } = useTheme();
+  const Icon = ICON_BY_SKY[sky];
+  return <Icon size={18} color={color.textMuted} />;
+}
+
 function formatKnown(value: number | null, format: (value: number) => string): string {
   return value === null ? NO_VALUE : format(value);
 }
@@ -37,7 +43,6 @@ function ForecastRow({ day, isToday }: { day: DayWeather; isToday: boolean }): R
   const { t, formatDay, formatSnow, formatTemperature, formatSpeed } = localization;
   const trip = useAppState(selectTrip);
   const sky = classifySky(day);
-  const SkyIcon = sky && ICON_BY_SKY[sky];
   const hasGusts = hasLiftClosingGusts(day);
   const text = {
     day: isToday ? t('resort.today') : formatDay(day.date),
@@ -64,7 +69,7 @@ function ForecastRow({ day, isToday }: { day: DayWeather; isToday: boolean }): R
         {text.day}
       </AppText>
       <View style={styles.snow}>
-        <View style={styles.icon}>{SkyIcon && <SkyIcon size={18} color={color.textMuted} />}</View>
+        <View style={styles.icon}>{sky && <SkyIcon sky={sky} />}</View>
         <AppText
           variant={day.snowfallCm ? 'label' : 'figure'}
           tone={day.snowfallCm ? 'accent' : 'muted'}

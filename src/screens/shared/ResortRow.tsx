@@ -24,7 +24,7 @@ const STRIP_MAX_CM = 25;
 type ResortRowProps = { scored: ScoredResort; rank: number; total: number | null };
 
 export function ResortRow({ scored, rank, total }: ResortRowProps): ReactElement {
-  const { resort, outlook, scores, today } = scored;
+  const { resort, outlook, today } = scored;
   const styles = useStyles();
   const localization = useLocalization();
   const { t } = localization;
@@ -55,23 +55,21 @@ export function ResortRow({ scored, rank, total }: ResortRowProps): ReactElement
         </AppText>
         <View style={commonStyles.fill}>
           <View style={styles.heading}>
-            <View style={commonStyles.fill}>
-              <View style={commonStyles.wrappingRow}>
-                <AppText testID="resort-name" variant="strong" style={commonStyles.shrink}>
-                  {text.name}
-                </AppText>
-                <PassBadges coverages={scored.passCoverage} />
-              </View>
-              <View style={commonStyles.wrappingRow}>
-                <AppText variant="caption" tone="muted" style={commonStyles.shrink}>
-                  {text.locationLine}
-                </AppText>
-                <WarningBadges outlook={outlook} />
-              </View>
+            <View style={[commonStyles.wrappingRow, commonStyles.fill]}>
+              <AppText testID="resort-name" variant="strong" style={commonStyles.shrink}>
+                {text.name}
+              </AppText>
+              <PassBadges coverages={scored.passCoverage} />
             </View>
-            <AppText testID="resort-total" variant="score">
+            <AppText testID="resort-total" variant="score" style={styles.total}>
               {formatScore(total)}
             </AppText>
+          </View>
+          <View style={[commonStyles.wrappingRow, styles.location]}>
+            <AppText variant="caption" tone="muted" style={commonStyles.shrink}>
+              {text.locationLine}
+            </AppText>
+            <WarningBadges outlook={outlook} />
           </View>
           <View style={styles.factors}>
             {FACTORS.map((factor) => (
@@ -106,17 +104,23 @@ export function ResortRow({ scored, rank, total }: ResortRowProps): ReactElement
 
 const useStyles = createThemedStyles(({ color }) => ({
   row: { borderBottomWidth: 1, borderBottomColor: color.line, backgroundColor: color.card },
-  button: { flexDirection: 'row', paddingHorizontal: space.lg, paddingVertical: 10 },
+  button: {
+    flexDirection: 'row',
+    paddingHorizontal: space.lg,
+    paddingTop: 10,
+    paddingBottom: space.sm,
+  },
   rank: { minWidth: 26, paddingTop: space.xxs, paddingRight: space.xs, fontWeight: '600' },
   heading: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: space.sm,
-    minHeight: 42,
     paddingRight: 32,
   },
+  total: { marginVertical: -space.xs },
+  location: { minHeight: 21 },
   factors: { flexDirection: 'row', gap: space.sm, paddingVertical: space.xs },
   factor: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   snow: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, minHeight: 20 },
-  favourite: { position: 'absolute', top: space.xs, right: space.xs },
+  favourite: { position: 'absolute', top: 0, right: space.xs },
 }));

@@ -11,11 +11,12 @@ import { useAppNavigation } from '../navigation/routes';
 export function TripChip(): ReactElement {
   const localization = useLocalization();
   const navigation = useAppNavigation();
-  const dates = formatTripDates(useAppState(selectTrip), useAppState(selectToday), localization);
+  const trip = useAppState(selectTrip);
+  const dates = formatTripDates(trip, useAppState(selectToday), localization);
   return (
     <Chip
       icon={Calendar}
-      trailingIcon={ChevronDown}
+      trailingIcon={trip ? undefined : ChevronDown}
       label={dates}
       accessibilityLabel={localization.t('trip.datesSpoken', { dates })}
       onPress={() => navigation.navigate('Trip')}

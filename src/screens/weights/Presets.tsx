@@ -1,7 +1,8 @@
+import partition from 'lodash/partition';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Preset } from '../../domain/presets';
 import { useLocalization } from '../../i18n/localization';
 import { useActions, useAppState } from '../../state/hooks';
@@ -9,7 +10,9 @@ import { selectActivePreset, selectIsPresetEdited } from '../../state/selectors/
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
+import { ChipScroller } from '../../ui/ChipScroller';
 import { commonStyles } from '../../ui/commonStyles';
+import { space } from '../../ui/theme';
 import { PresetNameForm } from './PresetNameForm';
 
 export function Presets(): ReactElement {
@@ -23,9 +26,23 @@ export function Presets(): ReactElement {
   const isLastPreset = presets.length === 1;
   const closePanel = (): void => setPanel(null);
 
-  function getChipLabel(preset: Preset): string {
+  // An edited preset goes first, so that its Update and Save as new chips are in view.
+  const [leadingPresets, trailingPresets] = partition(
+    presets,
+    (preset) => !isEdited || preset === activePreset,
+  );
+
+  function renderPresetChip(preset: Preset): ReactElement {
     const name = preset.name ?? builtInName;
-    return preset === activePreset && isEdited ? t('weights.edited', { name }) : name;
+    const isActive = preset === activePreset;
+    return (
+      <Chip
+        key={preset.id}
+        label={isActive && isEdited ? t('weights.edited', { name }) : name}
+        isSelected={isActive}
+        onPress={() => applyPreset(preset.id)}
+      />
+    );
   }
 
   function handleDelete(preset: Preset): void {
@@ -54,31 +71,27 @@ export function Presets(): ReactElement {
 
   return (
     <View>
-      <View style={commonStyles.wrappingRow}>
-        {presets.map((preset) => (
+      <View style={styles.fullBleed}>
+        <ChipScroller key={String(isEdited)}>
+          {leadingPresets.map(renderPresetChip)}
+          {activePreset && isEdited && (
+            <Chip label={t('weights.update')} onPress={() => updatePreset(activePreset.id)} />
+          )}
           <Chip
-            key={preset.id}
-            label={getChipLabel(preset)}
-            isSelected={preset === activePreset}
-            onPress={() => applyPreset(preset.id)}
+            icon={Plus}
+            label={t(isEdited ? 'weights.saveAsNew' : 'common.save')}
+            onPress={() => setPanel('save')}
           />
-        ))}
-        {activePreset && isEdited && (
-          <Chip label={t('weights.update')} onPress={() => updatePreset(activePreset.id)} />
-        )}
-        <Chip
-          icon={Plus}
-          label={t(isEdited ? 'weights.saveAsNew' : 'common.save')}
-          onPress={() => setPanel('save')}
-        />
-        {activePreset && (
-          <Chip
-            icon={Ellipsis}
-            accessibilityLabel={t('weights.manage')}
-            isSelected={panel === 'menu'}
-            onPress={() => setPanel(panel === 'menu' ? null : 'menu')}
-          />
-        )}
+          {trailingPresets.map(renderPresetChip)}
+          {activePreset && (
+            <Chip
+              icon={Ellipsis}
+              accessibilityLabel={t('weights.manage')}
+              isSelected={panel === 'menu'}
+              onPress={() => setPanel(panel === 'menu' ? null : 'menu')}
+            />
+          )}
+        </ChipScroller>
       </View>
       {panel === 'menu' && activePreset && (
         <View style={commonStyles.wrappingRow}>
@@ -99,3 +112,5 @@ export function Presets(): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ fullBleed: { marginHorizontal: -space.lg } });

@@ -26,7 +26,7 @@ export function WeightSlider({ factor }: { factor: Factor }): ReactElement {
   const { setWeight } = useActions();
   const isActive = useActiveFactors().includes(factor);
   const weight = useAppState((state) => (isActive ? selectWeights(state)[factor] : 0));
-  const labelWidth = useScaledWidth(116);
+  const labelWidth = useScaledWidth(106);
 
   function handleChange(newWeight: number): void {
     if (newWeight === weight) return;

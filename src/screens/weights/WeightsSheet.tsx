@@ -10,8 +10,8 @@ export function WeightsSheet(): ReactElement {
   const { t } = useLocalization();
   return (
     <Sheet title={t('weights.title')}>
-      <Presets />
       <View>
+        <Presets />
         {FACTORS.map((factor) => (
           <WeightSlider key={factor} factor={factor} />
         ))}

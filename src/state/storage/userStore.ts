@@ -16,7 +16,10 @@ export type UserStore = {
   /** Runs `change` as one transaction. Calls may nest. */
   update(change: (store: Store) => void): void;
   /** Merges `changes` into a preference, or removes the preference if `changes` is `null`. */
-  setPreference<Name extends PreferenceName>(name: Name, changes: Partial<UserData[Name]>): void;
+  setPreference<Name extends PreferenceName>(
+    name: Name,
+    changes: Partial<UserData[Name]> | null,
+  ): void;
   toggleId(tableName: IdTableName, id: string): void;
   /** Replaces the saved copy, even an unreadable one, with that of a fresh install. */
   clear(): Promise<void>;
