@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { createThemedStyles, radius, space } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 type NoticeProps = {
   message: string;
@@ -12,6 +13,7 @@ type NoticeProps = {
 
 export function Notice({ message, tone = 'info', actions }: NoticeProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(tone === 'warning' ? message : null);
   return (
     <View
       role={tone === 'warning' ? 'alert' : 'status'}

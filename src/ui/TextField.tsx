@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { AppText } from './AppText';
 import { createThemedStyles, radius, space, TOUCH_TARGET_SIZE, useTheme } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 type TextFieldProps = Omit<TextInputProps, 'style'> & { label: string; error?: string | null };
 
 export function TextField({ label, error, ...props }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { color } = useTheme();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText aria-hidden variant="label" tone="muted">

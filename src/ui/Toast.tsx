@@ -7,9 +7,10 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from './AppText';
 import { createThemedStyles, radius, space } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 3500;
 
@@ -23,10 +24,10 @@ export function useToast(): (message: string) => void {
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const [message, setMessage] = useState<string | null>(null);
+  useAnnouncement(message);
 
   useEffect(() => {
     if (message === null) return undefined;
-    AccessibilityInfo.announceForAccessibility(message);
     const timerId = setTimeout(() => setMessage(null), TOAST_DURATION_MS);
     return () => clearTimeout(timerId);
   }, [message]);

@@ -10,7 +10,7 @@ export function createConnectivity(): Connectivity {
   // By default NetInfo polls a Google address to test reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    checkOnline: async () => isOnline(await NetInfo.refresh()),
+    checkOnline: () => NetInfo.refresh().then(isOnline, () => true),
     subscribe: (listener) => NetInfo.addEventListener((state) => listener(isOnline(state))),
   };
 }

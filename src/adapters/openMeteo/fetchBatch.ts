@@ -10,6 +10,8 @@ import { waitUnlessAborted } from './waitUnlessAborted';
 
 const RETRY_DELAY_MS = 5 * SECOND_MS;
 const RETRIED_CAUSES: readonly RefusalCause[] = ['rate-limited', 'server-error', 'invalid-json'];
+/** The server charges before it sends the body, so any other failure may have been charged. */
+const UNCHARGED_CAUSES: readonly RefusalCause[] = ['rate-limited', 'unreachable'];
 
 type BatchContext = Endpoint &
   Transport &
@@ -42,8 +44,8 @@ async function sendBatch(
   const sentAtMs = context.clock.getNowMs();
   const result = await fetchJson(buildRequestUrl(context, batch), context);
 
-  // The server charges before it sends the body, so any failure but a 429 may have been charged.
-  if (result.kind === 'refused' && result.cause === 'rate-limited') reservation.refundUnits();
+  if (result.kind === 'refused' && UNCHARGED_CAUSES.includes(result.cause))
+    reservation.refundUnits();
   else reservation.chargeUnits();
 
   if (result.kind === 'refused') return result;

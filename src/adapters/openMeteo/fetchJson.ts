@@ -42,7 +42,8 @@ export function fetchJson(url: string, { fetch, clock }: Transport): Promise<Jso
 }
 
 async function requestJson(url: string, fetch: Fetch, signal: AbortSignal): Promise<JsonResult> {
-  const response = await fetch(url, { signal });
+  const response = await fetch(url, { signal }).catch(() => null);
+  if (response === null) return createRefusal('unreachable', 'the connection failed');
   const declaredLength = Number(response.headers.get('content-length'));
   if (declaredLength > MAX_BODY_LENGTH) return refuseLength(declaredLength);
   const body = await response.text();

@@ -1,5 +1,6 @@
 export type RefusalCause =
   | 'timeout'
+  | 'unreachable'
   | 'network-error'
   | 'response-too-large'
   | 'rate-limited'

@@ -33,6 +33,9 @@ function listAttempts(words: string[]): Attempt[] {
     { words: essentialWords, fuzzy: (word) => (word.length >= 4 ? 1 : false) },
     // Two swapped letters are an edit distance of 2.
     { words: essentialWords, fuzzy: (word) => (word.length >= 4 ? 2 : false) },
+    // People append a country or state, as in "Zermatt Switzerland" or "Cardrona New Zealand".
+    { words: essentialWords.slice(0, -1), fuzzy: false },
+    { words: essentialWords.slice(0, -2), fuzzy: false },
   ];
 }
 

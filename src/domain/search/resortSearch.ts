@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 import type { SearchNames } from '../catalog';
 import type { Resort, ResortId } from '../resort';
 import { createNameSearch, type NameEntry, type NameSearch } from './nameSearch';
@@ -17,6 +19,12 @@ function getProminence(resort: Resort): number {
   return Math.log10(10 + (resort.pistes?.totalKm ?? 0)) * (resort.isMain ? 1.5 : 1);
 }
 
+/** Each part of a compound name, such as "Grindelwald–Wengen", is a name in its own right. */
+function listOwnNames({ name, chineseName }: Resort): string[] {
+  const parts = name.split(/[–/()]/).map((part) => part.trim());
+  return uniq(compact([name, chineseName, ...parts]));
+}
+
 function listEntries(resort: Resort, otherNames: SearchNames | undefined): ResortEntry[] {
   function createEntries(kind: NameKind, names: readonly string[] = []): ResortEntry[] {
     const priority = PRIORITY_BY_KIND[kind] * getProminence(resort);
@@ -25,10 +33,7 @@ function listEntries(resort: Resort, otherNames: SearchNames | undefined): Resor
   }
 
   return [
-    ...createEntries(
-      'name',
-      resort.chineseName ? [resort.name, resort.chineseName] : [resort.name],
-    ),
+    ...createEntries('name', listOwnNames(resort)),
     ...createEntries('village', otherNames?.villages),
     ...createEntries('alias', otherNames?.aliases),
     ...createEntries('nearbyTown', otherNames?.nearbyTowns),

@@ -29,6 +29,7 @@ export function RankingList(): ReactElement {
   const getTransitionStyle = useReorderTransition(rows);
   const gutterWidth = useGutterWidth();
   const { bottom } = useSafeAreaInsets();
+  const isPaused = useAppState((state) => state.resumesAtMs !== null);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function handleRefresh(): void {
@@ -66,7 +67,7 @@ export function RankingList(): ReactElement {
         paddingHorizontal: gutterWidth,
         paddingBottom: bottom + FLOATING_BAR_CLEARANCE,
       }}
-      refreshing={isRefreshing}
+      refreshing={isRefreshing && !isPaused}
       onRefresh={handleRefresh}
     />
   );

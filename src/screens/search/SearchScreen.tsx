@@ -21,10 +21,10 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactElemen
     navigation.navigate('Resort', { resortId: item.id });
   }
 
-  /** Says which name matched, unless it is the one that the row already shows. */
+  /** Says which name matched, unless the row's title already shows it. */
   function describeMatch({ item, name, kind }: ResortEntry): string {
     const match =
-      name !== formatResortName(item) &&
+      !formatResortName(item).includes(name) &&
       t(`search.match.${kind === 'name' ? 'alias' : kind}`, { name });
     return joinFacts([match, formatStateAndCountry(item, localization)]);
   }
