@@ -13,8 +13,8 @@ export function App({ ports }: { ports: Ports }): ReactElement | null {
 
   useEffect(() => {
     const newRuntime = createAppRuntime(ports);
-    const starting = newRuntime.start().then(() => setRuntime(newRuntime));
-    return () => void starting.then(() => newRuntime.stop());
+    void newRuntime.start().then(() => setRuntime(newRuntime));
+    return () => void newRuntime.stop();
   }, [ports]);
 
   // Nothing renders before the saved data is read, because the read would discard any edit.

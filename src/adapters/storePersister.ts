@@ -27,6 +27,7 @@ type PersisterOptions = {
 export function createStorePersister(options: PersisterOptions): StorePersister {
   const { enqueue, autoLoads } = options;
   let errorCount = 0;
+  let isDestroyed = false;
   let queuedSave: Promise<'saved' | 'failed'> | null = null;
   const persister = options.createPersister((error) => {
     const isEmptyStorage = error instanceof Error && error.message === EMPTY_STORAGE_MESSAGE;
@@ -34,6 +35,7 @@ export function createStorePersister(options: PersisterOptions): StorePersister 
   });
 
   async function checkSuccess(operation: () => Promise<unknown>): Promise<boolean> {
+    if (isDestroyed) return false;
     const previousErrorCount = errorCount;
     await operation();
     return errorCount === previousErrorCount;
@@ -55,7 +57,10 @@ export function createStorePersister(options: PersisterOptions): StorePersister 
       return queuedSave;
     },
     async destroy() {
-      await enqueue(() => persister.destroy());
+      await enqueue(() => {
+        isDestroyed = true;
+        return persister.destroy();
+      });
     },
   };
 }

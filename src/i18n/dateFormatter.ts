@@ -23,15 +23,18 @@ export type DateFormatter = {
 
 export function createDateFormatter(locale: string): DateFormatter {
   // Constructing an Intl format is slow, so each is built on first use.
-  function createFormat(options: Intl.DateTimeFormatOptions): (value: string | number) => string {
-    const getFormat = once(() => new Intl.DateTimeFormat(locale, options));
+  function createFormat(
+    options: Intl.DateTimeFormatOptions,
+    formatLocale = locale,
+  ): (value: string | number) => string {
+    const getFormat = once(() => new Intl.DateTimeFormat(formatLocale, options));
     return (value) => getFormat().format(new Date(value));
   }
 
   // An ISO date parses as midnight UTC, so any other zone could shift it by a day.
   const timeZone = 'UTC';
-  const formatWeekday = createFormat({ timeZone, weekday: 'short' });
-  const formatDayNumber = createFormat({ timeZone, day: 'numeric' });
+  // American English would write this as "9 Sat".
+  const dayLocale = locale.startsWith('en') ? 'en-GB' : locale;
   const formatDayAndMonth = createFormat({ timeZone, day: 'numeric', month: 'short' });
   const formatMonth = createFormat({ timeZone, month: 'long' });
   const formatTime = createFormat({ hour: 'numeric', minute: '2-digit' });
@@ -43,8 +46,8 @@ export function createDateFormatter(locale: string): DateFormatter {
   });
 
   return {
-    formatWeekday,
-    formatDay: (date) => `${formatWeekday(date)} ${formatDayNumber(date)}`,
+    formatWeekday: createFormat({ timeZone, weekday: 'short' }),
+    formatDay: createFormat({ timeZone, weekday: 'short', day: 'numeric' }, dayLocale),
     formatDate: createFormat({ timeZone, weekday: 'short', day: 'numeric', month: 'short' }),
     formatFullDate: createFormat({ timeZone, day: 'numeric', month: 'long', year: 'numeric' }),
     formatDateRange: ({ from, to }) =>

@@ -43,6 +43,7 @@ export function createAppRuntime(ports: Ports): AppRuntime {
   const context = { ports, appStore, userStore, cacheStore };
   const refresher = createRefresher(context);
   const subscriptions: Unsubscribe[] = [];
+  let isStopped = false;
 
   const actions: Actions = {
     ...createAddressActions(context),
@@ -88,6 +89,7 @@ export function createAppRuntime(ports: Ports): AppRuntime {
         userStore.load(),
         cacheStore.load(),
       ]);
+      if (isStopped) return;
       if (initialUrl !== null) actions.applyAddress(initialUrl);
       appStore.setState({ isOnline });
       subscriptions.push(
@@ -98,6 +100,7 @@ export function createAppRuntime(ports: Ports): AppRuntime {
       void actions.loadRegions([selectRegionId(appStore.getState())]);
     },
     async stop() {
+      isStopped = true;
       for (const unsubscribe of subscriptions) unsubscribe();
       refresher.discardAll();
       await Promise.all([userStore.destroy(), cacheStore.destroy()]);

@@ -1,4 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
+import noop from 'lodash/noop';
 import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
 import type { Storage } from '../../ports';
 import { createStorePersister, createTaskQueue } from '../storePersister';
@@ -7,6 +8,9 @@ import { createStorePersister, createTaskQueue } from '../storePersister';
 export function createSqliteStorage(database: SQLiteDatabase): Storage {
   // One queue for the connection, because VACUUM fails while a transaction is open.
   const enqueue = createTaskQueue();
+  // By default SQLite leaves deleted text, such as a note, in the free pages of the file.
+  enqueue(() => database.execAsync('PRAGMA secure_delete = ON')).catch(noop);
+
   return {
     createPersister: (name, store) =>
       createStorePersister({

@@ -270,7 +270,7 @@ export const en = {
     vertical: 'Vertical',
     prices: 'Prices',
     dayTicket: 'Adult day ticket',
-    priceDate: 'Price from {{month}}',
+    priceDate: 'Price as of {{month}}',
     typicalTicket: 'Typical for similar resorts',
     room: 'Room for a night',
     roomBasis: { nearest: 'Typical near the first lift', area: 'Typical for the area' },
@@ -323,7 +323,7 @@ export const en = {
     badge: {
       covered: '{{pass}}',
       checkTerms: '{{pass}} · check terms',
-      dayLimit: '{{pass}} · {{days}} days only',
+      dayLimit: '{{pass}} · {{days}}-day limit',
       blackout: '{{pass}} · blacked out',
       notValid: '{{pass}} · not valid',
       partlyValid: '{{pass}} · some days',

@@ -41,6 +41,7 @@ export function createUserStore(
   const persister = storage.createPersister('user', store);
   // False until the saved copy has been read, because a save would overwrite it.
   let canSave = false;
+  let isLoading = false;
 
   function publish(): boolean {
     const result = readUserData(store.getContent());
@@ -49,19 +50,23 @@ export function createUserStore(
     return true;
   }
 
-  function reportReadFailure(): void {
-    canSave = false;
-    appStore.setState({ storageProblem: 'readFailed' });
+  /** Loads into an empty store, because TinyBase silently skips tables of an unknown layout. */
+  async function loadIntoEmptyStore(): Promise<boolean> {
+    isLoading = true;
+    store.setContent([{}, {}]);
+    const result = await persister.load();
+    isLoading = false;
+    if (result === 'failed') return false;
+    if (!store.hasTables() && !store.hasValues()) store.setContent(createInitialContent());
+    return publish();
   }
 
   async function load(): Promise<void> {
-    canSave = (await persister.load()) === 'loaded' && publish();
-    if (canSave) {
-      appStore.setState({ storageProblem: null });
-      return;
-    }
-    reportReadFailure();
-    if (!publish()) store.setContent(createInitialContent());
+    if (isLoading) return;
+    const previousContent = store.getContent();
+    canSave = await loadIntoEmptyStore();
+    if (!canSave) store.setContent(previousContent);
+    appStore.setState({ storageProblem: canSave ? null : 'readFailed' });
   }
 
   async function save(): Promise<void> {
@@ -78,7 +83,9 @@ export function createUserStore(
 
   // This listener also receives the writes of other browser tabs.
   store.addTablesListener(() => {
-    if (!publish()) reportReadFailure();
+    if (isLoading || publish()) return;
+    canSave = false;
+    appStore.setState({ storageProblem: 'readFailed' });
   });
 
   return {
