@@ -1,21 +1,20 @@
-import countryToCurrency from 'country-to-currency';
 import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import { convertMoney, type ExchangeRates } from '../../../src/domain/money';
+import { REGION_EXTENTS } from '../regionExtents';
+import type { ResortRows } from '../tables/joinResorts';
 import type { Row } from '../tables/schema';
 
-const CURRENCY_BY_COUNTRY: Partial<Record<string, string>> = countryToCurrency;
-
-/** ISO 4217's code for "no currency". */
-const NO_CURRENCY = 'XXX';
-
-export function getLocalCurrency(countryCode: string): string {
-  return CURRENCY_BY_COUNTRY[countryCode] ?? NO_CURRENCY;
+/** Requires the resort to have passed `checkGeography`. */
+export function getLocalCurrency({ resort, area }: Pick<ResortRows, 'resort' | 'area'>): string {
+  const currency = REGION_EXTENTS[resort.region].currencyByCountry[area.country_code];
+  if (!currency) throw new Error(`No currency for country_code "${area.country_code}"`);
+  return currency;
 }
 
 /** The table is dated by its oldest row. */
 export function buildRates(rows: Row<'rates'>[]): ExchangeRates {
-  const entries = sortBy(rows, 'currency').map((row) => [row.currency, row.per_euro]);
+  const entries = sortBy(rows, 'currency').map((row) => [row.currency, row.per_euro] as const);
   return {
     date: min(rows.map((row) => row.date)) ?? '',
     perEuro: { EUR: 1, ...Object.fromEntries(entries) },

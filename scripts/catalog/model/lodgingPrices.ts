@@ -38,7 +38,7 @@ export function getAreaLevel(
   // A resort's own level already reflects how expensive the resort is.
   const scale = level.resort_id === null ? ticketPriceRatio ** TICKET_ELASTICITY : 1;
   const price = { amount: level.price * level.adjustment * scale, currency: level.currency };
-  return convertMoney(price, getLocalCurrency(area.country_code), rates);
+  return convertMoney(price, getLocalCurrency({ resort, area }), rates);
 }
 
 export function estimateNightlyPrice(

@@ -27,6 +27,14 @@ function estimateLocalPrice(priceEur: number, currency: string, rates: ExchangeR
   return { amount: Number(Math.round(amount).toPrecision(3)), currency };
 }
 
+function selectSimilarPeers(peers: Peer[], area: Row<'skiAreas'>): Peer[] {
+  // Unmapped pistes mean an unknown size, not a small one.
+  if (!area.piste_km) return peers;
+  const logSize = Math.log1p(getAreaSize(area));
+  const bySimilarity = sortBy(peers, (peer) => Math.abs(peer.logSize - logSize), 'id');
+  return bySimilarity.slice(0, SIMILAR_RESORT_COUNT);
+}
+
 export function createTicketModel(
   resorts: ResortRows[],
   rates: ExchangeRates,
@@ -64,10 +72,8 @@ export function createTicketModel(
     const { area, ticket } = rows;
     if (ticket) return { price: getObservedPrice(ticket), observedMonth: ticket.date };
 
-    const logSize = Math.log1p(getAreaSize(area));
-    const peers = sortBy(getPeers(rows), (peer) => Math.abs(peer.logSize - logSize), 'id');
-    const priceEur = getMedianEur(peers.slice(0, SIMILAR_RESORT_COUNT));
-    const currency = getLocalCurrency(area.country_code);
+    const priceEur = getMedianEur(selectSimilarPeers(getPeers(rows), area));
+    const currency = getLocalCurrency(rows);
     return { price: estimateLocalPrice(priceEur, currency, rates), observedMonth: null };
   }
 

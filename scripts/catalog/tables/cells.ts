@@ -61,7 +61,7 @@ export const partialDate = text.transform((value, context) => {
   if (result.kind === 'parsed') return result.date;
   const cause = result.kind === 'ambiguous' ? 'has an ambiguous day and month' : 'is not a date';
   context.addIssue(`${cause}; format the column as YYYY-MM-DD`);
-  return z.NEVER;
+  return value;
 });
 
 export const month = partialDate

@@ -1,11 +1,8 @@
 import Papa from 'papaparse';
-import type { DateRange } from '../../../src/domain/dates';
 import { LIST_SEPARATOR } from './cells';
-import { type RowValues, TABLE_DEFINITIONS, type TableName } from './schema';
+import { type CellValue, type RowValues, TABLE_DEFINITIONS, type TableName } from './schema';
 
-type CellValue = string | number | boolean | null | DateRange | CellValue[];
-
-function formatCell(value: CellValue = null): string {
+export function formatCell(value: CellValue = null): string {
   if (value === null) return '';
   if (Array.isArray(value)) return value.map(formatCell).join(LIST_SEPARATOR);
   if (typeof value === 'object') return `${value.from}/${value.to}`;

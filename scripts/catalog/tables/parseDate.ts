@@ -41,8 +41,9 @@ function formatIsoDate({ year, month, day }: Partial<Record<string, string>>): s
     .filter((part) => part !== undefined)
     .map((part) => String(part).padStart(2, '0'))
     .join('-');
+  if (Number.isNaN(Date.parse(date))) return null;
   // Date rolls 30 February over into March, so a valid date is one that survives the round trip.
-  return new Date(date).toJSON()?.startsWith(date) ? date : null;
+  return new Date(date).toISOString().startsWith(date) ? date : null;
 }
 
 /** `text` is ambiguous if two formats read it as different valid dates, as with `01/02/2026`. */

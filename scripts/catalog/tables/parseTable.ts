@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import zipObject from 'lodash/zipObject';
 import Papa from 'papaparse';
 import type { Problem } from './problems';
@@ -10,13 +11,11 @@ function normalizeCell(cell: string): string {
 }
 
 function checkHeader(header: string[], columns: string[]): string[] {
-  const names = header.filter((name) => name !== '');
-  const missing = columns.filter((column) => !names.includes(column));
+  const missing = difference(columns, header);
   if (missing.length > 0) return [`the header lacks these columns: ${missing.join(', ')}`];
-  return names.flatMap((name, index) => {
-    if (!columns.includes(name)) return `unknown column "${name}"`;
-    return names.indexOf(name) === index ? [] : `duplicate column "${name}"`;
-  });
+  return columns
+    .filter((column) => header.indexOf(column) !== header.lastIndexOf(column))
+    .map((column) => `duplicate column "${column}"`);
 }
 
 /** An unquoted delimiter or a lost cell would shift values into the wrong columns. */
@@ -27,13 +26,13 @@ function fitsHeader(cells: string[], header: string[]): boolean {
   );
 }
 
-/** Parses and validates each row on its own. `rows` holds the valid ones. */
+/** Parses and validates each row on its own. `rows` holds the valid ones, without extra columns. */
 export function parseTable(tableName: TableName, csv: string): ParsedTable {
   const { rowSchema } = TABLE_DEFINITIONS[tableName];
   const fileName = getFileName(tableName);
 
-  // The header's delimiter. Papa's own guess is misled by decimal commas next to empty rows.
-  const { data, errors } = Papa.parse<string[]>(csv, {
+  const { data, errors } = Papa.parse<string[]>(csv.replace(/\r\n?/g, '\n'), {
+    // The header's delimiter. Papa's own guess is misled by decimal commas next to empty rows.
     delimiter: /[,;\t]/.exec(csv)?.[0] ?? ',',
     transform: normalizeCell,
   });
@@ -64,7 +63,7 @@ export function parseTable(tableName: TableName, csv: string): ParsedTable {
     if (result.success) rows.push({ ...result.data, location });
     for (const { path, message } of result.error?.issues ?? []) {
       const column = String(path[0]);
-      problems.push({ ...location, cause: `${column} "${record[column]}" ${message}` });
+      problems.push({ ...location, cause: `${column} "${record[column] ?? ''}" ${message}` });
     }
   }
   return { rows, problems };

@@ -1,5 +1,6 @@
 import snakeCase from 'lodash/snakeCase';
 import type { z } from 'zod';
+import type { DateRange } from '../../../src/domain/dates';
 import * as cell from './cells';
 import * as lodgingTables from './lodgingTables';
 import * as passTables from './passTables';
@@ -40,6 +41,8 @@ export type RowValues<Name extends TableName> = z.output<
 export type RowLocation = { fileName: string; rowNumber: number };
 export type Row<Name extends TableName> = RowValues<Name> & { location: RowLocation };
 export type Tables = { [Name in TableName]: Row<Name>[] };
+
+export type CellValue = string | number | boolean | null | DateRange | CellValue[];
 
 /** A row of any table, for code that addresses columns by name. */
 export type AnyRow = Record<string, unknown> & { location: RowLocation };

@@ -25,7 +25,7 @@ function* checkElevations({ area, correction, baseLifts }: ResortRows): Iterable
 
 function* checkCountries({ resort, area, correction }: ResortRows): Iterable<Problem> {
   for (const code of [area.country_code, ...area.other_country_codes]) {
-    if (!REGION_EXTENTS[resort.region].countryCodes.includes(code)) {
+    if (!(code in REGION_EXTENTS[resort.region].currencyByCountry)) {
       const row = correction?.country_code === code ? correction : area;
       yield createProblem(row, `country "${code}" is outside region "${resort.region}"`);
     }

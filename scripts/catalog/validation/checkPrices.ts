@@ -41,7 +41,7 @@ function* checkModelInputs(resorts: ResortRows[], rates: ExchangeRates): Iterabl
   );
   for (const { resort, area, lodgingPriceLevel } of resorts) {
     const country = `country "${area.country_code}"`;
-    const currency = getLocalCurrency(area.country_code);
+    const currency = getLocalCurrency({ resort, area });
     if (!(currency in rates.perEuro)) {
       yield createProblem(area, `currency "${currency}" of ${country} has no row in rates.csv`);
     }

@@ -47,8 +47,8 @@ export function* checkPassDates({ passes, passResorts }: Tables): Iterable<Probl
   }
   // Catches blackout dates that were left behind when a roster was rolled to a new season.
   for (const row of passResorts) {
-    const [startYear, endYear] = row.season.split('-');
-    const seasonStart = endYear ? `${startYear}-07-01` : `${startYear}-01-01`;
+    const isNorthernSeason = row.season.includes('-');
+    const seasonStart = `${row.season.slice(0, 4)}-${isNorthernSeason ? '07' : '01'}-01`;
     const ranges = Array.isArray(row.blackouts) ? row.blackouts : [];
     const expired = ranges.find(({ to }) => to < seasonStart);
     if (expired) {
