@@ -8,4 +8,10 @@ const publicVariables = Object.entries(process.env).filter(([name]) =>
 );
 config.cacheVersion = JSON.stringify(publicVariables.sort());
 
+// Inline requires defer a module's evaluation until its first use. They also reorder side effects,
+// so they are enabled only for the web, whose bundle the browser tests run.
+config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 module.exports = config;

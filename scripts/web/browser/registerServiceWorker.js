@@ -1,13 +1,14 @@
 // Inlined into the built index.html. Installing the worker downloads the whole site, so
 // registration waits until the app's own requests have stopped.
-const NETWORK_IDLE_MS = 2000;
+const MIN_IDLE_MS = 2000;
 
-function waitForNetworkIdle() {
+/** Resolves when no request has completed for `idleMs`. */
+function waitForNetworkIdle(idleMs) {
   return new Promise((resolve) => {
-    let timer = setTimeout(handleIdle, NETWORK_IDLE_MS);
+    let timer = setTimeout(handleIdle, idleMs);
     const observer = new PerformanceObserver(() => {
       clearTimeout(timer);
-      timer = setTimeout(handleIdle, NETWORK_IDLE_MS);
+      timer = setTimeout(handleIdle, idleMs);
     });
     observer.observe({ type: 'resource' });
 
@@ -29,7 +30,10 @@ async function installLatestRelease() {
 
 if ('serviceWorker' in navigator) {
   window.addEventListener('load', async () => {
-    await waitForNetworkIdle();
+    // Requests in flight cannot be observed, but none should take longer than the page load did.
+    const loadDurationMs = performance.now();
+    await waitForNetworkIdle(Math.max(MIN_IDLE_MS, loadDurationMs));
+
     installLatestRelease();
     window.addEventListener('online', installLatestRelease);
     document.addEventListener('visibilitychange', () => {
