@@ -10,7 +10,8 @@ export class CompareScreen extends Screen {
     await expect(this.names).toHaveCount(resorts.length);
   }
 
-  getCells(lineId: string, name?: RegExp) {
+  /** A cell's accessible name is its resort and its value, separated by a comma. */
+  getCells(lineId: string, name = /, /) {
     return this.root.getByTestId(`compare-${lineId}`).getByRole('img', { name });
   }
 
