@@ -77,7 +77,7 @@ describe('catalog:pack on synthetic tables', () => {
     writePackedFiles(outputDirectory, packTables());
     expect(readdirSync(shardDirectory).sort()).toEqual([
       'notes.txt',
-      'shards.ts',
+      'shards.js',
       'surroundings-000.json',
     ]);
   });
