@@ -37,6 +37,10 @@ const IMPORT_ZONES = [
 ];
 
 const PACKAGE_ROOT_IMPORTS = [
+  ...['zod', 'zod/mini'].map((name) => ({
+    name,
+    message: 'Import zod/v3. Metro bundles every locale of the other entry points (88 kB gzip).',
+  })),
   { name: 'lodash', message: 'Import lodash/NAME, so that only that function is bundled.' },
   {
     name: 'lucide-react-native',

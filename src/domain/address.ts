@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { DateRange, IsoDate } from './dates';
 import { REGION_IDS, type RegionId } from './regions';
 import type { ResortId } from './resort';
@@ -16,7 +16,7 @@ export type AddressOverrides = { regionId?: RegionId; trip?: Trip | null; weight
 export type ParsedAddress = { overrides: AddressOverrides; problem: AddressProblem | null };
 
 const NOTHING_PARSED: ParsedAddress = { overrides: {}, problem: null };
-const dateRangeSchema = z.object({ from: z.iso.date(), to: z.iso.date() });
+const dateRangeSchema = z.object({ from: z.string().date(), to: z.string().date() });
 
 function parseRegion(value: string | undefined): ParsedAddress {
   if (!value) return NOTHING_PARSED;

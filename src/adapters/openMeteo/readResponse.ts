@@ -39,10 +39,7 @@ function readLocation(
   part: unknown,
   { resortId, index, fetchedAtMs }: LocationContext,
 ): LocationReading {
-  const parsed = locationSchema.safeParse(part, {
-    // zod/mini has no default messages.
-    error: ({ input, code }) => (input === undefined ? 'missing' : code),
-  });
+  const parsed = locationSchema.safeParse(part);
   if (!parsed.success) {
     const details = parsed.error.issues
       .slice(0, MAX_DETAIL_ISSUE_COUNT)

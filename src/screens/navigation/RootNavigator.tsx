@@ -14,26 +14,28 @@ import { useLocalization } from '../../i18n/localization';
 import { usePorts } from '../../state/hooks';
 import { useIsMotionReduced } from '../../ui/motion';
 import { useTheme, type Theme } from '../../ui/theme';
-import { AboutScreen } from '../about/AboutScreen';
-import { CompareScreen } from '../compare/CompareScreen';
-import { FiltersSheet } from '../filters/FiltersSheet';
-import { LodgingScreen } from '../lodging/LodgingScreen';
-import { MediaScreen } from '../media/MediaScreen';
-import { PassesScreen } from '../passes/PassesScreen';
 import { RankingScreen } from '../ranking/RankingScreen';
-import { RegionMapScreen } from '../regionMap/RegionMapScreen';
-import { ResortScreen } from '../resort/ResortScreen';
-import { SearchScreen } from '../search/SearchScreen';
-import { SettingsScreen } from '../settings/SettingsScreen';
-import { ShortlistSheet } from '../shortlist/ShortlistSheet';
-import { TripSheet } from '../trip/TripSheet';
 import { WeightsSheet } from '../weights/WeightsSheet';
 import { CrashScreen } from './CrashScreen';
+import { createLazyScreen, usePreloadScreens } from './lazyScreens';
 import { createLinking } from './linking';
 import { NotFoundScreen } from './NotFoundScreen';
 import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
+
+const AboutScreen = createLazyScreen((screens) => screens.AboutScreen);
+const CompareScreen = createLazyScreen((screens) => screens.CompareScreen);
+const FiltersSheet = createLazyScreen((screens) => screens.FiltersSheet);
+const LodgingScreen = createLazyScreen((screens) => screens.LodgingScreen);
+const MediaScreen = createLazyScreen((screens) => screens.MediaScreen);
+const PassesScreen = createLazyScreen((screens) => screens.PassesScreen);
+const RegionMapScreen = createLazyScreen((screens) => screens.RegionMapScreen);
+const ResortScreen = createLazyScreen((screens) => screens.ResortScreen);
+const SearchScreen = createLazyScreen((screens) => screens.SearchScreen);
+const SettingsScreen = createLazyScreen((screens) => screens.SettingsScreen);
+const ShortlistSheet = createLazyScreen((screens) => screens.ShortlistSheet);
+const TripSheet = createLazyScreen((screens) => screens.TripSheet);
 
 // Restarting at the current address could repeat the error.
 const RESTART_STATE = { routes: [{ name: 'Ranking' }] };
@@ -56,6 +58,7 @@ export function RootNavigator(): ReactElement {
   const animation = useIsMotionReduced() ? 'fade' : 'default';
   const [hasRestarted, setHasRestarted] = useState(false);
   const linking = useMemo(() => createLinking(links), [links]);
+  usePreloadScreens();
 
   return (
     <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setHasRestarted(true)}>

@@ -54,7 +54,7 @@ export function Sheet({ title, children }: PropsWithChildren<{ title: string }>)
           </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.sm }]}
           >
             {children}
           </ScrollView>

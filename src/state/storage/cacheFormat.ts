@@ -1,20 +1,35 @@
-import * as z from 'zod/mini';
+import attempt from 'lodash/attempt';
+import { z } from 'zod/v3';
 import type { Conditions } from '../../domain/conditions';
 import type { ResortId } from '../../domain/resort';
 
 /** A cache of any other version is discarded. */
 export const CACHE_FORMAT_VERSION = 1;
 
-const value = z.nullable(z.number());
+type Value = number | null;
 
-// Days are tuples, which makes the cache a third of the size that named fields would.
+/** Tuples make the cache a third of the size that named fields would. */
+type PackedDay = [date: string, Value, Value, Value, Value, Value, Value, Value];
+const PACKED_DAY_LENGTH: PackedDay['length'] = 8;
+
+// A region has over 100,000 values, which is too many to give each a schema at launch.
+function isPackedDay(day: unknown): day is PackedDay {
+  if (!Array.isArray(day) || day.length !== PACKED_DAY_LENGTH) return false;
+  return day.every((value, index) =>
+    index === 0
+      ? typeof value === 'string' && !Number.isNaN(Date.parse(value))
+      : value === null || typeof value === 'number',
+  );
+}
+
 const rowSchema = z.object({
-  fetchedAt: z.iso.datetime(),
-  utcOffsetSeconds: z.int().check(z.gte(-86_400), z.lte(86_400)),
+  fetchedAt: z.string().datetime(),
+  utcOffsetSeconds: z.number().int().min(-86_400).max(86_400),
   snowBaseCm: value,
   snowfall72hCm: value,
   snowfallSoFarCm: value,
-  days: z.array(z.tuple([z.iso.date(), value, value, value, value, value, value, value])),
+  /** `PackedDay[]` as JSON, so that only the rows of an opened region are ever parsed. */
+  days: z.string(),
 });
 
 export function encodeConditions(conditions: Conditions): z.infer<typeof rowSchema> {
@@ -25,16 +40,18 @@ export function encodeConditions(conditions: Conditions): z.infer<typeof rowSche
     snowBaseCm,
     snowfall72hCm,
     snowfallSoFarCm,
-    days: conditions.days.map((day) => [
-      day.date,
-      day.snowfallCm,
-      day.precipitationMm,
-      day.tMinC,
-      day.tMaxC,
-      day.windMaxKmh,
-      day.gustMaxKmh,
-      day.sunshineHours,
-    ]),
+    days: JSON.stringify(
+      conditions.days.map((day): PackedDay => [
+        day.date,
+        day.snowfallCm,
+        day.precipitationMm,
+        day.tMinC,
+        day.tMaxC,
+        day.windMaxKmh,
+        day.gustMaxKmh,
+        day.sunshineHours,
+      ]),
+    ),
   };
 }
 
@@ -42,7 +59,10 @@ export function encodeConditions(conditions: Conditions): z.infer<typeof rowSche
 export function decodeConditions(resortId: ResortId, row: unknown): Conditions | null {
   const result = rowSchema.safeParse(row);
   if (!result.success) return null;
-  const days = result.data.days.map((day) => ({
+  const packedDays = attempt((): unknown => JSON.parse(result.data.days));
+  if (!Array.isArray(packedDays) || !packedDays.every(isPackedDay)) return null;
+
+  const days = packedDays.map((day) => ({
     date: day[0],
     snowfallCm: day[1],
     precipitationMm: day[2],

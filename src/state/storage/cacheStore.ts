@@ -1,5 +1,5 @@
 import { createStore } from 'tinybase/store';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { Conditions } from '../../domain/conditions';
 import type { ResortId } from '../../domain/resort';
 import type { QuotaLog, Storage } from '../../ports';

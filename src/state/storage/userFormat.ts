@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import type { Content } from 'tinybase/store';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { LANGUAGES } from '../../domain/languages';
 import { BUILT_IN_PRESET_ID } from '../../domain/presets';
 import { REGION_IDS } from '../../domain/regions';
@@ -12,7 +12,7 @@ import { MAX_WEIGHT } from '../../domain/weights';
 /** A change to `tablesSchema` needs a new version, a migration and new fixtures. */
 const USER_FORMAT_VERSION = 1;
 
-const weightSchema = z.int().check(z.gte(0), z.lte(MAX_WEIGHT));
+const weightSchema = z.number().int().min(0).max(MAX_WEIGHT);
 const weightsSchema = z.object({
   snow: weightSchema,
   weather: weightSchema,
@@ -23,7 +23,7 @@ const weightsSchema = z.object({
 
 // TinyBase drops a string cell that starts with U+FFFD, so user text is stored inside an object.
 const userTextSchema = z.object({ text: z.string() });
-const idTableSchema = z.optional(z.record(z.string(), z.object({ addedAt: z.string() })));
+const idTableSchema = z.record(z.string(), z.object({ addedAt: z.string() })).optional();
 
 const tablesSchema = z.object({
   preferences: z.object({
@@ -42,31 +42,33 @@ const tablesSchema = z.object({
       passesOnly: z.boolean(),
       favouritesOnly: z.boolean(),
       areaIds: z.array(z.string()),
-      minPisteKm: z.nullable(z.number()),
-      minSummitElevM: z.nullable(z.number()),
-      skillLevel: z.nullable(z.enum(SKILL_LEVELS)),
-      travelLimitKm: z.nullable(z.number()),
+      minPisteKm: z.number().nullable(),
+      minSummitElevM: z.number().nullable(),
+      skillLevel: z.enum(SKILL_LEVELS).nullable(),
+      travelLimitKm: z.number().nullable(),
       includesSmallHills: z.boolean(),
     }),
-    party: z.object({ skierCount: z.int().check(z.gte(1)), roomCount: z.int().check(z.gte(1)) }),
-    trip: z.optional(
-      z.object({ from: z.iso.date(), to: z.iso.date(), nightCount: z.int().check(z.gte(0)) }),
-    ),
-    startTown: z.optional(z.object({ name: z.string(), lat: z.number(), lon: z.number() })),
+    party: z.object({ skierCount: z.number().int().min(1), roomCount: z.number().int().min(1) }),
+    trip: z
+      .object({
+        from: z.string().date(),
+        to: z.string().date(),
+        nightCount: z.number().int().min(0),
+      })
+      .optional(),
+    startTown: z.object({ name: z.string(), lat: z.number(), lon: z.number() }).optional(),
   }),
   presets: z.record(
     z.string(),
-    z.object({ name: z.optional(userTextSchema), weights: weightsSchema }),
+    z.object({ name: userTextSchema.optional(), weights: weightsSchema }),
   ),
   heldPasses: idTableSchema,
   favourites: idTableSchema,
   shortlist: idTableSchema,
-  notes: z.optional(
-    z.record(z.string(), z.object({ body: userTextSchema, updatedAt: z.string() })),
-  ),
+  notes: z.record(z.string(), z.object({ body: userTextSchema, updatedAt: z.string() })).optional(),
 });
 
-const contentSchema = z.tuple([z.unknown(), z.object({ formatVersion: z.int() })]);
+const contentSchema = z.tuple([z.unknown(), z.object({ formatVersion: z.number().int() })]);
 
 export type UserDataResult =
   { kind: 'read'; user: UserData } | { kind: 'malformed' } | { kind: 'unknownVersion' };

@@ -62,7 +62,7 @@
   position: absolute;
   right: 0;
   bottom: 0;
-  padding: 2px 6px;
+  padding: 0 6px;
   border-top-left-radius: 6px;
   font:
     11px system-ui,
@@ -70,5 +70,8 @@
 }
 
 .map-credit a {
+  display: inline-flex;
+  align-items: center;
+  min-height: 24px;
   color: inherit;
 }
