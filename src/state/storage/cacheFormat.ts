@@ -25,9 +25,9 @@ function isPackedDay(day: unknown): day is PackedDay {
 const rowSchema = z.object({
   fetchedAt: z.string().datetime(),
   utcOffsetSeconds: z.number().int().min(-86_400).max(86_400),
-  snowBaseCm: value,
-  snowfall72hCm: value,
-  snowfallSoFarCm: value,
+  snowBaseCm: z.number().nullable(),
+  snowfall72hCm: z.number().nullable(),
+  snowfallSoFarCm: z.number().nullable(),
   /** `PackedDay[]` as JSON, so that only the rows of an opened region are ever parsed. */
   days: z.string(),
 });
