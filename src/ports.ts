@@ -90,7 +90,11 @@ export type Storage = {
 };
 
 export type LocationResult =
-  { kind: 'found'; position: Coordinates } | { kind: 'denied' } | { kind: 'failed' };
+  | { kind: 'found'; position: Coordinates }
+  | { kind: 'denied' }
+  /** A one-time permission has ended. Asking again shows the prompt. */
+  | { kind: 'expired' }
+  | { kind: 'failed' };
 
 /** Excludes the time that the permission prompt is open. */
 export const POSITION_TIMEOUT_MS = 10_000;
@@ -168,8 +172,11 @@ export type ModalLayerProps = {
   children: ReactNode;
 };
 
+export type ListHandle = { scrollToOffset(options: { offset: number; animated: boolean }): void };
+
 /** The props that React Native's virtualized lists have in common. */
 export type ListProps<Item> = {
+  ref: (list: ListHandle | null) => void;
   data: readonly Item[];
   renderItem: (info: { item: Item; index: number }) => ReactElement;
   ListHeaderComponent: ReactElement;

@@ -1,5 +1,7 @@
+import isString from 'lodash/isString';
+import pickBy from 'lodash/pickBy';
 import { z } from 'zod/v3';
-import type { DateRange, IsoDate } from './dates';
+import type { IsoDate } from './dates';
 import { REGION_IDS, type RegionId } from './regions';
 import type { ResortId } from './resort';
 import { createTrip, findDateRangeProblem, type DateRangeProblem, type Trip } from './trip';
@@ -12,6 +14,8 @@ export type AddressProblem =
 
 /** What an address asks to see. Each value present is shown in place of the saved one. */
 export type AddressOverrides = { regionId?: RegionId; trip?: Trip | null; weights?: Weights };
+
+export type AddressQuery = Partial<Record<'region' | 'from' | 'to' | 'weights', string>>;
 
 export type ParsedAddress = { overrides: AddressOverrides; problem: AddressProblem | null };
 
@@ -38,7 +42,7 @@ function parseTrip(
 }
 
 /** One digit for each factor, in the order of `FACTORS`. */
-export function encodeWeights(weights: Weights): string {
+function encodeWeights(weights: Weights): string {
   return FACTORS.map((factor) => weights[factor]).join('');
 }
 
@@ -76,28 +80,29 @@ export function parseResortIds(value: string | readonly string[]): ResortId[] {
   return [...new Set(resortIds)].filter((resortId) => resortId !== '');
 }
 
-function buildPath(
-  path: string,
-  parameters: Record<string, string>,
-  trip: DateRange | null,
-): string {
-  const dates = trip && { from: trip.from, to: trip.to };
-  const query = new URLSearchParams({ ...parameters, ...dates }).toString();
+/** The inverse of `parseAddress`. An absent override is `undefined`. */
+export function encodeOverrides({ regionId, trip, weights }: AddressOverrides): AddressQuery {
+  return {
+    region: regionId,
+    from: trip?.from,
+    to: trip?.to,
+    weights: weights && encodeWeights(weights),
+  };
+}
+
+function buildPath(path: string, parameters: Record<string, string | undefined>): string {
+  const query = new URLSearchParams(pickBy(parameters, isString)).toString();
   return query === '' ? path : `${path}?${query}`;
 }
 
-export function buildRankingPath(
-  regionId: RegionId,
-  weights: Weights,
-  trip: DateRange | null,
-): string {
-  return buildPath('/', { region: regionId, weights: encodeWeights(weights) }, trip);
+export function buildRankingPath(regionId: RegionId, weights: Weights, trip: Trip | null): string {
+  return buildPath('/', encodeOverrides({ regionId, weights, trip }));
 }
 
-export function buildResortPath(resortId: ResortId, trip: DateRange | null): string {
-  return buildPath(`/resort/${resortId}`, {}, trip);
+export function buildResortPath(resortId: ResortId, trip: Trip | null): string {
+  return buildPath(`/resort/${resortId}`, encodeOverrides({ trip }));
 }
 
-export function buildComparePath(resortIds: readonly ResortId[], trip: DateRange | null): string {
-  return buildPath('/compare', { resorts: resortIds.join(',') }, trip);
+export function buildComparePath(resortIds: readonly ResortId[], trip: Trip | null): string {
+  return buildPath('/compare', { resorts: resortIds.join(','), ...encodeOverrides({ trip }) });
 }

@@ -71,6 +71,13 @@ export function listActiveFilters(
   return active;
 }
 
+export function applyFilters(
+  resorts: readonly ScoredResort[],
+  filters: readonly ActiveFilter[],
+): ScoredResort[] {
+  return resorts.filter((resort) => filters.every(({ matches }) => matches(resort)));
+}
+
 /** The filters to clear so that some of `resorts` remain. Earlier `filters` are kept first. */
 export function listBlockingFilters(
   resorts: readonly ScoredResort[],

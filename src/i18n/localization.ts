@@ -7,6 +7,7 @@ import type { Resort } from '../domain/resort';
 import type { Units } from '../domain/units';
 import { createDateFormatter, type DateFormatter } from './dateFormatter';
 import { createMoneyFormatter, type MoneyFormatter } from './moneyFormatter';
+import { STATE_NAMES } from './stateNames';
 import { createUnitFormatter, type UnitFormatter } from './unitFormatter';
 
 /** Everything that turns a value into text for the user. */
@@ -15,6 +16,7 @@ export type Localization = UnitFormatter &
   MoneyFormatter & {
     t: TFunction;
     formatCountry: (countryCode: string) => string;
+    formatState: (state: string) => string;
     formatResortName: (resort: Resort) => string;
   };
 
@@ -40,6 +42,7 @@ export function createLocalization(options: LocalizationOptions): Localization {
     ...createMoneyFormatter(locale, currency, rates),
     t,
     formatCountry: memoize((countryCode: string) => countryNames.of(countryCode) ?? countryCode),
+    formatState: (state) => STATE_NAMES[state]?.[language] ?? state,
     formatResortName: (resort) =>
       language === 'zh' ? (resort.chineseName ?? resort.name) : resort.name,
   };

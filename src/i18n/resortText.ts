@@ -25,7 +25,9 @@ export function formatCountries(resort: Resort, { formatCountry }: Localization)
 
 export function formatStateAndCountry(resort: Resort, localization: Localization): string {
   const countries = formatCountries(resort, localization);
-  return resort.state === null ? countries : `${resort.state}, ${countries}`;
+  return resort.state === null
+    ? countries
+    : `${localization.formatState(resort.state)}, ${countries}`;
 }
 
 export function formatDistanceAway(

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../domain/dates';
+import { MINUTE_MS, SECOND_MS } from '../domain/dates';
 import type { Unsubscribe } from '../ports';
 import type { CatalogActions } from './actions/catalogActions';
 import type { ActionContext } from './actions/context';
@@ -8,6 +8,7 @@ import type { AppState } from './appState';
 import { selectOpenRegionId, selectRefreshTargets } from './selectors/refresh';
 
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
+const RECHECK_DELAY_MS = 30 * SECOND_MS;
 
 /** Refreshes on return, on reconnect, when the targets change and while the app stays open. */
 export function startRefreshTriggers(
@@ -32,9 +33,11 @@ export function startRefreshTriggers(
   }
 
   function poll(): void {
+    // Requests that were in flight across a suspension or a network change are likely to fail.
+    const hadPendingRequests = appStore.getState().pendingResortIds.size > 0;
     appStore.setState({ nowMs: clock.getNowMs() });
     void refresher.refreshStale({ retriesFailed: true });
-    schedulePoll(getPollDelayMs());
+    schedulePoll(Math.min(getPollDelayMs(), hadPendingRequests ? RECHECK_DELAY_MS : Infinity));
   }
 
   function handleStateChange(state: AppState, previous: AppState): void {

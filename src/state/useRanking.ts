@@ -10,12 +10,16 @@ export function useRanking(): RankedResort[] {
   return useAppState((state) => selectRankingSelectors(state).selectRows(state));
 }
 
-export function useScoredResorts(): ScoredResort[] {
-  return useAppState((state) => selectRankingSelectors(state).selectScoredResorts(state));
+export function useUnlistedResorts(): ScoredResort[] {
+  return useAppState((state) => selectRankingSelectors(state).selectUnlistedResorts(state));
 }
 
 export function useListedResorts(): ScoredResort[] {
   return useAppState((state) => selectRankingSelectors(state).selectListedResorts(state));
+}
+
+export function useVisibleResorts(): ScoredResort[] {
+  return useAppState((state) => selectRankingSelectors(state).selectVisibleResorts(state));
 }
 
 export function useActiveFilters(): ActiveFilter[] {

@@ -11,7 +11,7 @@ type NoticeProps = {
   actions?: readonly ButtonAction[];
 };
 
-export function Notice({ message, tone = 'info', actions }: NoticeProps): ReactElement {
+export function Notice({ message, tone = 'info', actions = [] }: NoticeProps): ReactElement {
   const styles = useStyles();
   useAnnouncement(tone === 'warning' ? message : null);
   return (
@@ -23,11 +23,11 @@ export function Notice({ message, tone = 'info', actions }: NoticeProps): ReactE
       <AppText
         variant="caption"
         tone={tone === 'warning' ? 'warning' : 'default'}
-        style={styles.message}
+        style={[styles.message, actions.length > 1 && styles.fullWidth]}
       >
         {message}
       </AppText>
-      {actions?.map((action) => (
+      {actions.map((action) => (
         <Button key={action.label} variant="plain" {...action} />
       ))}
     </View>
@@ -46,4 +46,5 @@ const useStyles = createThemedStyles(({ color }) => ({
   info: { backgroundColor: color.accentSoft },
   warning: { backgroundColor: color.warningSoft },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, padding: space.sm },
+  fullWidth: { flexBasis: '100%', paddingBottom: 0 },
 }));

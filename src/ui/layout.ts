@@ -1,14 +1,16 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH } from './theme';
 
 const MIN_TABLE_WIDTH = 350;
+const MAX_CONTENT_WIDTHS = { text: 640, map: 1120 };
+
+export type ContentKind = keyof typeof MAX_CONTENT_WIDTHS;
 
 /** The side padding that centres content at a readable width and clears a landscape notch. */
-export function useGutterWidth(): number {
+export function useGutterWidth(contentKind: ContentKind = 'text'): number {
   const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  return Math.max(left, right, (width - MAX_CONTENT_WIDTH) / 2);
+  return Math.max(left, right, (width - MAX_CONTENT_WIDTHS[contentKind]) / 2);
 }
 
 /** `true` if a narrow screen or large text leaves too little room for columns of text. */

@@ -7,7 +7,6 @@ import type { Factor } from '../domain/weights';
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { sm: 6, md: 12, lg: 18, full: 999 } as const;
 export const TOUCH_TARGET_SIZE = 44;
-export const MAX_CONTENT_WIDTH = 760;
 
 export type Theme = {
   isDark: boolean;

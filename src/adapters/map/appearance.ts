@@ -23,5 +23,5 @@ export const MAX_ZOOM = 18;
 
 export function getPinDiameter(pin: MapPin, isSelected: boolean): number {
   if (isSelected) return 38;
-  return pin.number === null ? 30 : 26;
+  return pin.number === null ? 24 : 26;
 }

@@ -21,7 +21,9 @@ export function findTappedMarker(
   const getTapDistance = (marker: MapPin | MapDot): number =>
     getPointDistance(tapPoint, projectPosition(marker.position));
 
-  const topmostPin = sortPinsByZOrder(scene.pins, selectedId).findLast(
+  // The lift pin is drawn over the nearest places, but must not take their taps.
+  const numberedPins = scene.pins.filter((pin) => pin.number !== null);
+  const topmostPin = sortPinsByZOrder(numberedPins, selectedId).findLast(
     (pin) => getTapDistance(pin) <= getPinDiameter(pin, pin.id === selectedId) / 2,
   );
   if (topmostPin) return topmostPin;

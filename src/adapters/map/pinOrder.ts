@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import type { MapPin } from '../../domain/mapScene';
 
-/** Returns `pins` from bottom to top: the lift pin, descending numbers, then the selected pin. */
+/** Returns `pins` from bottom to top: descending numbers, the lift pin, then the selected pin. */
 export function sortPinsByZOrder(pins: readonly MapPin[], selectedId: string | null): MapPin[] {
-  return sortBy(pins, [(pin) => pin.id === selectedId, (pin) => -(pin.number ?? Infinity)]);
+  return sortBy(pins, [(pin) => pin.id === selectedId, (pin) => -(pin.number ?? 0)]);
 }

@@ -1,3 +1,4 @@
+import { PermissionStatus } from 'expo';
 import {
   Accuracy,
   getCurrentPositionAsync,
@@ -17,6 +18,8 @@ export function createPhoneLocation(clock: Clock): LocationSource {
     const permission = canPrompt
       ? await requestForegroundPermissionsAsync()
       : await getForegroundPermissionsAsync();
+    if (!canPrompt && permission.status === PermissionStatus.UNDETERMINED)
+      return { kind: 'expired' };
     if (!permission.granted) return { kind: 'denied' };
 
     const options = { accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: canPrompt };

@@ -8,9 +8,11 @@ import { browserLocation } from './browserLocation';
 import { BrowserModalLayer } from './BrowserModalLayer';
 import { BrowserSlider } from './BrowserSlider';
 import { browserStorage } from './browserStorage';
+import { startFocusRestoration } from './focusRestoration';
 import { createWebMap } from './map/createWebMap';
 
 export function createBrowserPorts(): Omit<Ports, 'catalog'> {
+  startFocusRestoration();
   const sharedPorts = createSharedPorts();
   // In Chromium, NetInfo listens only to `navigator.connection`, which can miss these events.
   for (const eventName of ['online', 'offline']) {

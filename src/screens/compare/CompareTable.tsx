@@ -16,7 +16,7 @@ import { WeatherCredit } from '../shared/WeatherCredit';
 import { listCompareLines } from './compareLines';
 import { CompareRow } from './CompareRow';
 
-const MIN_COLUMN_WIDTH = 112;
+const MIN_COLUMN_WIDTH = 92;
 
 type CompareTableProps = {
   resorts: readonly ScoredResort[];

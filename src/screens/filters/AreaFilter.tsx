@@ -14,7 +14,7 @@ import { ChipGroup } from '../../ui/ChipGroup';
 
 /** Offers the region's countries, and the states of each selected country. */
 export function AreaFilter(): ReactElement {
-  const { t, formatCountry } = useLocalization();
+  const { t, formatCountry, formatState } = useLocalization();
   const { updateFilters } = useActions();
   const areaIds = useAppState((state) => state.user.filters.areaIds);
   const resorts = useListedResorts().map(({ resort }) => resort);
@@ -42,7 +42,9 @@ export function AreaFilter(): ReactElement {
       )}
       {expandedCodes.map((code) => (
         <ChipGroup key={code} label={formatCountry(code)}>
-          {listStates(resorts, code).map((state) => renderChip(getStateAreaId(code, state), state))}
+          {listStates(resorts, code).map((state) =>
+            renderChip(getStateAreaId(code, state), formatState(state)),
+          )}
         </ChipGroup>
       ))}
     </>

@@ -22,7 +22,7 @@ export function LodgingBrowser({ resort, surroundings }: LodgingBrowserProps): R
   const { bases, lifts } = surroundings;
   const { t } = useLocalization();
   const { width, height } = useWindowDimensions();
-  const gutterWidth = useGutterWidth();
+  const gutterWidth = useGutterWidth('map');
   const [base, setBase] = useState(() => getDefaultBase(surroundings));
   const [selectedNumber, setSelectedNumber] = useState<number | null>(null);
   const [shownCount, setShownCount] = useState(INITIAL_LODGING_COUNT);

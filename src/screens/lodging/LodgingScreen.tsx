@@ -12,7 +12,7 @@ function ResortLodging({ resort }: { resort: Resort }): ReactElement {
   const { t, formatResortName } = useLocalization();
   const result = useSurroundings(resort.id);
   return (
-    <Screen title={t('lodging.title', { name: formatResortName(resort) })}>
+    <Screen contentKind="map" title={t('lodging.title', { name: formatResortName(resort) })}>
       <AsyncContent result={result}>
         {(surroundings) => <LodgingBrowser resort={resort} surroundings={surroundings} />}
       </AsyncContent>

@@ -8,7 +8,7 @@ const NOT_FOUND_PATH = '/not-found';
 const config: LinkingOptions<RouteParams>['config'] = {
   initialRouteName: 'Ranking',
   screens: {
-    Ranking: '',
+    Ranking: { path: '', alias: ['index.html'] },
     Weights: 'weights',
     Trip: 'trip',
     Filters: 'filters',
@@ -27,7 +27,8 @@ const config: LinkingOptions<RouteParams>['config'] = {
 };
 
 function parsePath(path: string): ReturnType<typeof getStateFromPath> {
-  if (path.length > MAX_ADDRESS_LENGTH) return undefined;
+  // The ranking shows the refusal of a path that is too long.
+  if (path.length > MAX_ADDRESS_LENGTH) return getStateFromPath('/', config);
   try {
     return getStateFromPath(path, config);
   } catch {

@@ -3,11 +3,12 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { AddressQuery } from '../../domain/address';
 import type { ResortId } from '../../domain/resort';
 
 export type RouteParams = {
-  /** These mirror the app state into the address. The `applyAddress` action reads addresses. */
-  Ranking: { region: string; from?: string; to?: string; weights?: string } | undefined;
+  /** `useAddressQuery` writes the query, and only the `applyAddress` action reads it. */
+  Ranking: AddressQuery | undefined;
   Weights: undefined;
   Trip: undefined;
   Filters: undefined;

@@ -12,6 +12,7 @@ import {
 import { selectShortlistIds } from '../../state/selectors/resorts';
 import { useRanking } from '../../state/useRanking';
 import { FloatingBar, FloatingButton } from '../../ui/FloatingButton';
+import { useIsNarrow } from '../../ui/layout';
 import { useAppNavigation } from '../navigation/routes';
 
 const COMPARED_TOP_COUNT = 3;
@@ -21,12 +22,15 @@ function WeightsButton(): ReactElement {
   const navigation = useAppNavigation();
   const preset = useAppState(selectActivePreset);
   const isEdited = useAppState(selectIsPresetEdited);
+  const isNarrow = useIsNarrow();
   return (
     <FloatingButton
       variant="primary"
       icon={SlidersHorizontal}
       label={t('weights.open')}
-      detail={preset && !isEdited ? (preset.name ?? t('weights.builtInName')) : undefined}
+      detail={
+        preset && !isEdited && !isNarrow ? (preset.name ?? t('weights.builtInName')) : undefined
+      }
       onPress={() => navigation.navigate('Weights')}
     />
   );

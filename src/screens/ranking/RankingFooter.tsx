@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../i18n/localization';
 import { useActions } from '../../state/hooks';
-import { useListedResorts, useScoredResorts } from '../../state/useRanking';
+import { useUnlistedResorts } from '../../state/useRanking';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { space } from '../../ui/theme';
@@ -10,7 +10,7 @@ import { space } from '../../ui/theme';
 export function RankingFooter(): ReactElement | null {
   const { t } = useLocalization();
   const { updateFilters } = useActions();
-  const smallHillCount = useScoredResorts().length - useListedResorts().length;
+  const smallHillCount = useUnlistedResorts().length;
   if (smallHillCount === 0) return null;
 
   return (

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RankedResort } from '../../domain/scoring/rank';
 import { useLocalization } from '../../i18n/localization';
 import { useActions, useAppState, usePorts } from '../../state/hooks';
-import { selectRegionId } from '../../state/selectors/preferences';
 import { useRanking } from '../../state/useRanking';
 import { FLOATING_BAR_CLEARANCE } from '../../ui/FloatingButton';
 import { useGutterWidth } from '../../ui/layout';
@@ -16,6 +15,7 @@ import { RankingFooter } from './RankingFooter';
 import { RankingNotices } from './RankingNotices';
 import { ShareTopButton } from './ShareTopButton';
 import { useReorderTransition } from './useReorderTransition';
+import { useScrollReset } from './useScrollReset';
 
 /** The share button follows this rank, which keeps it off the first screen. */
 const SHARE_BUTTON_RANK = 10;
@@ -24,7 +24,7 @@ export function RankingList(): ReactElement {
   const { t } = useLocalization();
   const { List } = usePorts().components;
   const { refreshNow } = useActions();
-  const regionId = useAppState(selectRegionId);
+  const setList = useScrollReset();
   const rows = useRanking();
   const getTransitionStyle = useReorderTransition(rows);
   const gutterWidth = useGutterWidth();
@@ -56,8 +56,7 @@ export function RankingList(): ReactElement {
 
   return (
     <List
-      // A new region starts at the top.
-      key={regionId}
+      ref={setList}
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={<RankingNotices />}

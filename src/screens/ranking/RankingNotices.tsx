@@ -8,7 +8,8 @@ import {
   useActiveFactors,
   useEffectiveWeights,
   useListedResorts,
-  useScoredResorts,
+  useUnlistedResorts,
+  useVisibleResorts,
 } from '../../state/useRanking';
 import { Notice } from '../../ui/Notice';
 import { space } from '../../ui/theme';
@@ -33,9 +34,10 @@ function NearerHillNotice(): ReactElement | null {
   const { t, formatResortName } = useLocalization();
   const { updateFilters } = useActions();
   const ranksByDistance = useEffectiveWeights().distance > 0;
-  const listedResorts = useListedResorts();
-  const nearest = minBy(useScoredResorts(), 'distanceKm');
-  if (!ranksByDistance || !nearest || listedResorts.includes(nearest)) return null;
+  const visibleResorts = useVisibleResorts();
+  const unlistedResorts = useUnlistedResorts();
+  const nearest = minBy([...visibleResorts, ...unlistedResorts], 'distanceKm');
+  if (!ranksByDistance || !nearest || visibleResorts.includes(nearest)) return null;
 
   return (
     <Notice

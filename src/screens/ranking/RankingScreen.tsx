@@ -9,11 +9,9 @@ import { Screen } from '../shared/Screen';
 import { RankingButtons } from './RankingButtons';
 import { RankingList } from './RankingList';
 import { RankingToolbar } from './RankingToolbar';
-import { useRankingAddress } from './useRankingAddress';
 
 export function RankingScreen({ navigation }: ScreenProps<'Ranking'>): ReactElement {
   const { t } = useLocalization();
-  useRankingAddress();
 
   return (
     <Screen

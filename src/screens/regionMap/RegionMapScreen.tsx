@@ -76,12 +76,13 @@ function RankedMap({ metric }: { metric: MapMetric }): ReactElement {
 export function RegionMapScreen({ navigation }: ScreenProps<'RegionMap'>): ReactElement {
   const { t } = useLocalization();
   const regionId = useAppState(selectRegionId);
-  const gutterWidth = useGutterWidth();
+  const gutterWidth = useGutterWidth('map');
   const { bottom } = useSafeAreaInsets();
   const [metric, setMetric] = useState<MapMetric>('score');
 
   return (
     <Screen
+      contentKind="map"
       title={t(`regions.${regionId}`)}
       actions={
         <>

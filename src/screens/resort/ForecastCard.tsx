@@ -16,6 +16,7 @@ import { useAppState } from '../../state/hooks';
 import { selectTrip } from '../../state/selectors/preferences';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
+import { useIsNarrow } from '../../ui/layout';
 import { createThemedStyles, space, useTheme } from '../../ui/theme';
 
 const ICON_BY_SKY: Record<Sky, LucideIcon> = {
@@ -42,6 +43,7 @@ function ForecastRow({ day, isToday }: { day: DayWeather; isToday: boolean }): R
   const localization = useLocalization();
   const { t, formatDay, formatSnow, formatTemperature, formatSpeed } = localization;
   const trip = useAppState(selectTrip);
+  const isNarrow = useIsNarrow();
   const sky = classifySky(day);
   const hasGusts = hasLiftClosingGusts(day);
   const text = {
@@ -77,7 +79,9 @@ function ForecastRow({ day, isToday }: { day: DayWeather; isToday: boolean }): R
           {text.snow}
         </AppText>
       </View>
-      <AppText variant="figure" style={styles.temperature}>{`${text.min} / ${text.max}`}</AppText>
+      <AppText variant={isNarrow ? 'caption' : 'figure'} style={styles.temperature}>
+        {[text.min, text.max].join(isNarrow ? '/' : ' / ')}
+      </AppText>
       <View style={styles.wind}>
         {hasGusts && <Wind size={13} color={color.warning} />}
         <AppText variant="caption" tone={hasGusts ? 'warning' : 'muted'}>
@@ -120,8 +124,8 @@ const useStyles = createThemedStyles(({ color }) => ({
     borderTopColor: color.line,
   },
   tripDay: { backgroundColor: color.accentSoft },
-  day: { minWidth: '20%', paddingRight: space.xxs },
-  snow: { flexDirection: 'row', alignItems: 'center', minWidth: '27%' },
+  day: { minWidth: '23%', paddingRight: space.xxs },
+  snow: { flexDirection: 'row', alignItems: 'center', minWidth: '26%' },
   icon: { width: 23 },
   temperature: { flexGrow: 1 },
   wind: { flexDirection: 'row', alignItems: 'center', gap: space.xxs, marginLeft: 'auto' },

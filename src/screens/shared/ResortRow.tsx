@@ -88,7 +88,7 @@ export function ResortRow({ scored, rank, total }: ResortRowProps): ReactElement
                 days={outlook.forecastDays}
                 today={today}
                 maxCm={STRIP_MAX_CM}
-                width={98}
+                width="30%"
                 height={20}
               />
             )}

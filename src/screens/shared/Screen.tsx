@@ -6,15 +6,17 @@ import { useLocalization } from '../../i18n/localization';
 import { AppText } from '../../ui/AppText';
 import { commonStyles } from '../../ui/commonStyles';
 import { IconButton } from '../../ui/IconButton';
-import { useGutterWidth, useIsNarrow } from '../../ui/layout';
+import { useGutterWidth, useIsNarrow, type ContentKind } from '../../ui/layout';
 import { createThemedStyles, space } from '../../ui/theme';
 import { useAppNavigation } from '../navigation/routes';
 import { AppNotices } from './AppNotices';
+import { useAddressQuery } from './useAddressQuery';
 
 type ScreenProps = PropsWithChildren<{
   title: string;
   /** `root` has no back button. `untitled` is for a screen whose content shows the title. */
   header?: 'root' | 'titled' | 'untitled';
+  contentKind?: ContentKind;
   actions?: ReactNode;
   /** Stays in place between the header and the scrolling content. */
   toolbar?: ReactNode;
@@ -23,6 +25,7 @@ type ScreenProps = PropsWithChildren<{
 export function Screen({
   title,
   header = 'titled',
+  contentKind,
   actions,
   toolbar,
   children,
@@ -31,10 +34,11 @@ export function Screen({
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
-  const gutterWidth = useGutterWidth();
+  const gutterWidth = useGutterWidth(contentKind);
   const isNarrow = useIsNarrow();
   const isRoot = header === 'root';
 
+  useAddressQuery({ includesSaved: isRoot });
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (

@@ -6,10 +6,15 @@ import { usePorts } from '../../state/hooks';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { commonStyles } from '../../ui/commonStyles';
+import { useGutterWidth } from '../../ui/layout';
 import { animateToZero, useIsMotionReduced } from '../../ui/motion';
 import { createThemedStyles, radius, space } from '../../ui/theme';
 import { useAppNavigation } from '../navigation/routes';
+import { useAddressQuery } from './useAddressQuery';
 
+/** Where the gutter is this wide, the sheet becomes a panel beside the content. */
+const MIN_PANEL_WIDTH = 320;
+const MAX_PANEL_WIDTH = 440;
 const ENTRY_OFFSET = 48;
 const DRAG_START_DISTANCE = 6;
 const DISMISS_DISTANCE = 80;
@@ -21,10 +26,16 @@ export function Sheet({ title, children }: PropsWithChildren<{ title: string }>)
   const { ModalLayer } = usePorts().components;
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const gutterWidth = useGutterWidth();
+  const panelStyle = gutterWidth >= MIN_PANEL_WIDTH && [
+    styles.panel,
+    { width: Math.min(gutterWidth, MAX_PANEL_WIDTH) - space.lg },
+  ];
   const isMotionReduced = useIsMotionReduced();
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
   const closeSheet = (): void => navigation.goBack();
 
+  useAddressQuery({ includesSaved: false });
   useEffect(() => animateToZero(translateY), [translateY]);
 
   const { panHandlers } = useMemo(
@@ -42,7 +53,7 @@ export function Sheet({ title, children }: PropsWithChildren<{ title: string }>)
   return (
     <ModalLayer accessibilityLabel={title} onRequestClose={closeSheet}>
       <View style={[styles.container, { paddingTop: insets.top + space.xl }]}>
-        <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
+        <Animated.View style={[styles.sheet, panelStyle, { transform: [{ translateY }] }]}>
           <View {...panHandlers} style={styles.header}>
             <View style={styles.handle} />
             <View style={commonStyles.row}>
@@ -77,12 +88,13 @@ const useStyles = createThemedStyles(({ color }) => ({
     zIndex: 1,
     flexShrink: 1,
     width: '100%',
-    maxWidth: 560,
+    maxWidth: 640,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
     backgroundColor: color.card,
     boxShadow: `0 -4px 24px ${color.shadow}`,
   },
+  panel: { alignSelf: 'flex-end', margin: space.sm, borderRadius: radius.lg },
   header: { paddingLeft: space.lg, paddingRight: space.sm, userSelect: 'none' },
   handle: {
     alignSelf: 'center',

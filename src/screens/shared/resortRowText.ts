@@ -9,6 +9,7 @@ import {
   formatReopening,
   formatScore,
   formatSnowSummary,
+  formatStateAndCountry,
   formatWarning,
   joinFacts,
 } from '../../i18n/resortText';
@@ -30,7 +31,10 @@ export function getResortRowText(
   const { t, formatResortName, formatSnow } = localization;
   const { resort, outlook, scores } = scored;
   const locationParts = [
-    formatCountries(resort, localization),
+    // In the large countries outside the Alps, the country alone says little.
+    resort.regionId === 'alps'
+      ? formatCountries(resort, localization)
+      : formatStateAndCountry(resort, localization),
     formatDistanceAway(scored, localization),
     !scored.isInSeason && formatReopening(resort, localization),
   ];

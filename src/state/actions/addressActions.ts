@@ -27,12 +27,17 @@ export function createAddressActions({ appStore }: ActionContext): AddressAction
       const state = appStore.getState();
       const today = selectToday(state);
       const { overrides, problem } = parseAddress(url, today);
-      // After a reload the address repeats the saved trip, which also holds the night count.
+      // After a reload the address repeats the saved values, which are then not overrides.
       const savedTrip = getRemainingTrip(state.user.trip, today);
       const repeatsSavedTrip =
         overrides.trip && savedTrip && isSameRange(overrides.trip, savedTrip);
+      const repeatsSavedRegion = overrides.regionId === state.user.settings.regionId;
       appStore.setState({
-        addressOverrides: repeatsSavedTrip ? { ...overrides, trip: undefined } : overrides,
+        addressOverrides: {
+          ...overrides,
+          ...(repeatsSavedTrip && { trip: undefined }),
+          ...(repeatsSavedRegion && { regionId: undefined }),
+        },
         addressProblem: problem,
       });
     },

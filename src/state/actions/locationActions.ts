@@ -24,6 +24,10 @@ export function createLocationActions({
     const readId = latestReadId;
     const result = await ports.location.readPosition({ canPrompt });
     if (readId !== latestReadId) return;
+    if (result.kind === 'expired') {
+      disableLocation();
+      return;
+    }
 
     // After a failed read the toggle stays on and the previous position stays in use.
     userStore.setPreference('settings', { isLocationEnabled: result.kind !== 'denied' });

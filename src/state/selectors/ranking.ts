@@ -1,6 +1,7 @@
+import difference from 'lodash/difference';
 import memoize from 'lodash/memoize';
 import { isInArea } from '../../domain/areas';
-import { listActiveFilters, type ActiveFilter } from '../../domain/filters';
+import { applyFilters, listActiveFilters, type ActiveFilter } from '../../domain/filters';
 import type { RegionId } from '../../domain/regions';
 import type { Resort } from '../../domain/resort';
 import { rankResorts, type RankedResort } from '../../domain/scoring/rank';
@@ -29,6 +30,10 @@ type RankingSelectors = {
   /** The field and the favourites, before filters. */
   selectListedResorts: Selector<ScoredResort[]>;
   selectActiveFilters: Selector<ActiveFilter[]>;
+  /** The smaller hills that pass the filters but are not listed. */
+  selectUnlistedResorts: Selector<ScoredResort[]>;
+  /** The listed resorts that pass the filters. */
+  selectVisibleResorts: Selector<ScoredResort[]>;
   selectEffectiveWeights: Selector<Weights>;
   selectRows: Selector<RankedResort[]>;
 };
@@ -91,8 +96,12 @@ function createRankingSelectors(regionId: RegionId): RankingSelectors {
 
   const selectVisibleResorts = createSelector(
     [selectListedResorts, selectActiveFilters],
-    (resorts, filters) =>
-      resorts.filter((resort) => filters.every(({ matches }) => matches(resort))),
+    applyFilters,
+  );
+
+  const selectUnlistedResorts = createSelector(
+    [selectScoredResorts, selectListedResorts, selectActiveFilters],
+    (resorts, listedResorts, filters) => applyFilters(difference(resorts, listedResorts), filters),
   );
 
   const selectActiveFactors: Selector<readonly Factor[]> = (state) =>
@@ -113,6 +122,8 @@ function createRankingSelectors(regionId: RegionId): RankingSelectors {
     selectActiveFactors,
     selectListedResorts,
     selectActiveFilters,
+    selectUnlistedResorts,
+    selectVisibleResorts,
     selectEffectiveWeights,
     selectRows,
   };

@@ -6,6 +6,8 @@ import type { ResortId } from '../../domain/resort';
 /** A cache of any other version is discarded. */
 export const CACHE_FORMAT_VERSION = 1;
 
+const ISO_DATE = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+
 type Value = number | null;
 
 /** Tuples make the cache a third of the size that named fields would. */
@@ -17,7 +19,7 @@ function isPackedDay(day: unknown): day is PackedDay {
   if (!Array.isArray(day) || day.length !== PACKED_DAY_LENGTH) return false;
   return day.every((value, index) =>
     index === 0
-      ? typeof value === 'string' && !Number.isNaN(Date.parse(value))
+      ? typeof value === 'string' && ISO_DATE.test(value)
       : value === null || typeof value === 'number',
   );
 }
