@@ -66,9 +66,8 @@ test('a refresh that finishes after Clear all my data brings nothing back', asyn
   settings,
 }) => {
   network.holdForecasts();
-  await page.goto('/?region=south-america');
+  await page.goto('/settings?region=south-america');
   await expect.poll(() => network.heldForecastCount).toBe(1);
-  await settings.open();
 
   await settings.clearAllData();
   await network.releaseForecasts();
