@@ -1,5 +1,5 @@
 import { describe, expect, it } from '@jest/globals';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { getDistance } from 'geolib';
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
@@ -10,7 +10,6 @@ import type { Resort } from '../../src/domain/resort';
 import { getNames, getResort, listMainResorts, listResortsOnPass } from '../support/catalogData';
 import { createFakePhone, INSTALL_TIME_MS } from '../support/fakePhone';
 import { launchApp, launchAppAtUrl, restartApp } from './appHarness';
-import { VIEWPORT } from './fakeListLayout';
 import {
   dragSlider,
   enterText,
@@ -21,6 +20,7 @@ import {
   getText,
   holdPass,
   isSwitchOn,
+  layOutMap,
   pressButton,
   rankOnlyBy,
   runUntilIdle,
@@ -226,7 +226,7 @@ describe('acceptance check 10: lodging order', () => {
     await launchAppAtUrl('wheretoski://resort/zermatt');
 
     await pressButton('Where to stay');
-    fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout: VIEWPORT } });
+    await layOutMap();
 
     const names = screen.getAllByTestId('lodging-name').map(getText);
     const nearestFirst = sortBy(firstLift.lodgings, ({ position }) =>

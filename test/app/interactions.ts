@@ -2,6 +2,7 @@ import { jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { Platform } from 'react-native';
+import { VIEWPORT } from './fakeListLayout';
 
 const FRAME_MS = 17;
 
@@ -84,4 +85,10 @@ export async function holdPass(passName: string) {
 export async function submitPresetName(name: string) {
   await enterText('Preset name', name);
   await pressButton('Save');
+}
+
+/** The map draws nothing until it has a size. */
+export async function layOutMap() {
+  const nativeEvent = { layout: VIEWPORT };
+  await runUntilIdle(() => fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent }));
 }

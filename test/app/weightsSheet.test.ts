@@ -25,7 +25,7 @@ describe('the Weights sheet', () => {
       await launchApp();
       await pressButton(/^Weights/);
 
-      await runUntilIdle(() => fireEvent(getButton('Done'), 'accessibilityEscape'));
+      await runUntilIdle(() => fireEvent(getButton('Balanced'), 'accessibilityEscape'));
 
       expect(querySheetHeading()).not.toBeOnTheScreen();
       expect(getButton(/^Number 1,/)).toBeVisible();

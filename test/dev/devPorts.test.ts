@@ -1,14 +1,14 @@
-import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { beforeEach, describe, expect, it } from '@jest/globals';
 import noop from 'lodash/noop';
 import { createDevPorts } from '../../dev/devPorts';
 import { localFallbackSource } from '../../dev/weather/localFallbackSource';
 import { createAppRuntime } from '../../src/state/appRuntime';
 import { getIds, listMainResorts } from '../support/catalogData';
 import { createFakePhone } from '../support/fakePhone';
+import { mockGlobalFetch } from '../support/mockGlobalFetch';
 import { launchOfflineRuntime, launchRuntime } from '../support/runtimeHarness';
 
-const fetchMock = jest.fn<typeof fetch>();
-globalThis.fetch = fetchMock;
+const fetchMock = mockGlobalFetch();
 
 beforeEach(() => {
   fetchMock.mockRejectedValue(new TypeError('Network request failed'));

@@ -32,7 +32,7 @@ const anyConditions: fc.Arbitrary<Conditions> = fc.record({
       gustMaxKmh: measurement,
       sunshineHours: measurement,
     }),
-    { maxLength: 2 },
+    { minLength: 1, maxLength: 2 },
   ),
 });
 
@@ -84,10 +84,11 @@ describe('readUserData', () => {
 
 describe('decodeConditions', () => {
   it('returns null, or a record with valid dates and numbers, for any JSON', () => {
-    const anyRow = fc.oneof(
-      fc.jsonValue(),
-      anyConditions.map(encodeConditions).chain(replaceOneNode),
+    const validRow = anyConditions.map(encodeConditions);
+    const rowWithAlteredDays = validRow.chain((row) =>
+      replaceOneNode(JSON.parse(row.days)).map((days) => ({ ...row, days: JSON.stringify(days) })),
     );
+    const anyRow = fc.oneof(fc.jsonValue(), validRow.chain(replaceOneNode), rowWithAlteredDays);
     const rows = fc.sample(anyRow, RUN_OPTIONS);
 
     const records = rows.flatMap((row) => decodeConditions('solden', row) ?? []);

@@ -2,11 +2,11 @@ import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { createConnectivity } from '../../../src/adapters/device/connectivity';
+import { mockGlobalFetch } from '../../support/mockGlobalFetch';
 
 // The real NetInfo library runs here, because it is what would send the probe.
 const getNativeState = jest.mocked<() => Promise<object>>(NativeModules.RNCNetInfo.getCurrentState);
-const fetchMock = jest.fn<typeof fetch>().mockResolvedValue({ status: 204 } as Response);
-globalThis.fetch = fetchMock;
+const fetchMock = mockGlobalFetch().mockResolvedValue({ status: 204 } as Response);
 
 beforeEach(() => {
   getNativeState.mockResolvedValue({ type: 'wifi', isConnected: true });

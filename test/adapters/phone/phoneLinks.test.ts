@@ -5,13 +5,13 @@ import noop from 'lodash/noop';
 import { Linking, Platform, Share, type EmitterSubscription } from 'react-native';
 import { createPhoneLinks } from '../../../src/adapters/phone/phoneLinks';
 import { createFakeClock } from '../../support/fakeClock';
+import { mockGlobalFetch } from '../../support/mockGlobalFetch';
 
 jest.mock('expo-web-browser');
 
 const PAGE_URL = 'https://camera.invalid/summit';
 
-const fetchMock = jest.fn<typeof fetch>();
-globalThis.fetch = fetchMock;
+const fetchMock = mockGlobalFetch();
 const clock = createFakeClock(0);
 const links = createPhoneLinks({ webUrl: null, clock });
 
@@ -86,7 +86,7 @@ describe('the reachability check', () => {
     fetchMock.mockResolvedValue({ status } as Response);
 
     expect(await links.checkReachable?.(PAGE_URL)).toBe(true);
-    expect(fetchMock.mock.calls).toMatchObject([[PAGE_URL, { method: 'HEAD' }]]);
+    expect(fetchMock).toHaveBeenCalledWith(PAGE_URL, { method: 'HEAD' });
   });
 
   it.each([404, 410, 500, 503])('fails on status %i', async (status) => {

@@ -1,5 +1,7 @@
 import { expect } from '@jest/globals';
+import { HOUR_MS } from '../../../src/domain/dates';
 import type { UserData } from '../../../src/domain/userData';
+import { getIds, listMainResorts } from '../../support/catalogData';
 import type { Simulation } from './startSimulation';
 import type { Records } from './storageModel';
 
@@ -21,9 +23,18 @@ export function checkInvariants({ app, model, quotaMonitor }: Simulation) {
   expect(storageProblem).toBe(model.problem);
 
   const idsFromBeforeClear = [...Object.values(conditions), ...Object.values(fallbackConditions)]
-    .filter(({ snowBaseCm }) => snowBaseCm !== null && snowBaseCm !== model.clearCount * 100)
+    .filter(({ days }) => days[0]?.windMaxKmh !== model.clearCount)
     .map(({ resortId }) => resortId);
   expect(idsFromBeforeClear).toEqual([]);
 
   expect(quotaMonitor.wasExceeded()).toBe(false);
+}
+
+/** The main resorts of the open region that have missed a refresh. */
+export function listStaleResortIds({ app, phone }: Simulation) {
+  const { user, conditions } = app.state;
+  const cutoffMs = phone.clock.getNowMs() - 4 * HOUR_MS;
+  return getIds(listMainResorts(user.settings.regionId)).filter(
+    (id) => !conditions[id] || Date.parse(conditions[id].fetchedAt) < cutoffMs,
+  );
 }

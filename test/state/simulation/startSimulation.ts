@@ -1,6 +1,5 @@
 import { setMaxListeners } from 'node:events';
 import { localFallbackSource } from '../../../dev/weather/localFallbackSource';
-import type { HourWeather } from '../../../dev/weather/weatherModel';
 import { createFakePhone } from '../../support/fakePhone';
 import { launchRuntime } from '../../support/runtimeHarness';
 import { createQuotaMonitor } from './quotaMonitor';
@@ -9,11 +8,10 @@ import { StorageModel } from './storageModel';
 // Each queued batch listens to one abort signal, and Node warns above 10 listeners.
 setMaxListeners(100);
 
-const SYNTHETIC_HOUR: HourWeather = {
+const SYNTHETIC_HOUR = {
   temperatureC: -5,
   precipitationMm: 0,
   snowfallCm: 0,
-  windKmh: 10,
   gustKmh: 20,
   sunshineSeconds: 900,
 };
@@ -23,12 +21,11 @@ export type Simulation = Awaited<ReturnType<typeof startSimulation>>;
 export async function startSimulation() {
   const model = new StorageModel();
   const phone = createFakePhone({
-    // The snow depth tags each response with the number of clears that preceded its request.
-    weatherModel: () => ({
-      utcOffsetSeconds: 0,
-      getHour: () => SYNTHETIC_HOUR,
-      getSnowDepthM: () => model.clearCount,
-    }),
+    // The wind speed tags each response with the number of clears that preceded its request.
+    weatherModel: () => {
+      const hour = { ...SYNTHETIC_HOUR, windKmh: model.clearCount };
+      return { utcOffsetSeconds: 0, getHour: () => hour, getSnowDepthM: () => 1 };
+    },
     ports: { fallbackForecast: localFallbackSource },
   });
   const quotaMonitor = createQuotaMonitor(phone.openMeteo.requests);

@@ -27,6 +27,8 @@ export class StorageModel {
   records = FRESH_RECORDS;
   problem: 'readFailed' | 'saveFailed' | null = null;
   hasFaultedSinceLaunch = false;
+  /** Counts only the clears that reached the disk. */
+  clearCount = 0;
   private fault: StorageFault | null = null;
   private savedRecords = FRESH_RECORDS;
 
@@ -43,6 +45,7 @@ export class StorageModel {
   clearRecords() {
     this.records = FRESH_RECORDS;
     this.saveRecords();
+    if (this.problem === null) this.clearCount += 1;
   }
 
   restartProcess() {
