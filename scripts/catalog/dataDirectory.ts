@@ -44,23 +44,36 @@ export function readTables(directory: string): Tables {
   return parseTables((name) => readFileSync(getTablePath(directory, name), 'utf8'));
 }
 
-/**
- * Replaces the tables named in `updates` and returns all tables.
- * @throws InvalidTablesError before any file is written, if the result would not be valid.
- */
-export function writeTables(directory: string, updates: TableUpdates): Tables {
+function formatUpdates(directory: string, updates: TableUpdates): Map<string, string> {
   const csvByPath = new Map<string, string>();
   for (const name of TABLE_NAMES) {
     const rows = updates[name];
     if (rows) csvByPath.set(getTablePath(directory, name), formatTable(name, rows));
   }
-  const tables = parseTables((name) => {
+  return csvByPath;
+}
+
+/**
+ * Returns all tables as `writeTables` would leave them, and writes nothing.
+ * @throws InvalidTablesError
+ */
+export function previewTables(directory: string, updates: TableUpdates): Tables {
+  const csvByPath = formatUpdates(directory, updates);
+  return parseTables((name) => {
     const filePath = getTablePath(directory, name);
     return csvByPath.get(filePath) ?? readFileSync(filePath, 'utf8');
   });
+}
 
+/**
+ * Replaces the tables named in `updates`.
+ * @throws InvalidTablesError before any file is written, if the result would not be valid.
+ */
+export function writeTables(directory: string, updates: TableUpdates): void {
+  previewTables(directory, updates);
+
+  const csvByPath = formatUpdates(directory, updates);
   // Renaming is atomic, so a full disk or an interruption cannot truncate a table.
   for (const [filePath, csv] of csvByPath) writeFileSync(`${filePath}.tmp`, csv);
   for (const filePath of csvByPath.keys()) renameSync(`${filePath}.tmp`, filePath);
-  return tables;
 }

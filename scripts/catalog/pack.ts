@@ -1,15 +1,20 @@
 import { parseArgs } from 'node:util';
 import { DEFAULT_DATA_DIRECTORY, readTables } from './dataDirectory';
 import { buildCatalog } from './packing/buildCatalog';
-import { listStaleFiles, writePackedFiles } from './packing/outputDirectory';
+import {
+  DEFAULT_OUTPUT_DIRECTORY,
+  listStaleFiles,
+  writePackedFiles,
+} from './packing/outputDirectory';
 import { serializeCatalog } from './packing/serializeCatalog';
+import { runCommand } from './runCommand';
 
 function packCatalog(): void {
   const { values: options } = parseArgs({
     options: {
       check: { type: 'boolean', default: false },
       'data-directory': { type: 'string', default: DEFAULT_DATA_DIRECTORY },
-      'output-directory': { type: 'string', default: 'src/catalog/packed' },
+      'output-directory': { type: 'string', default: DEFAULT_OUTPUT_DIRECTORY },
     },
   });
   const outputDirectory = options['output-directory'];
@@ -29,9 +34,4 @@ function packCatalog(): void {
   }
 }
 
-try {
-  packCatalog();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+void runCommand(packCatalog);

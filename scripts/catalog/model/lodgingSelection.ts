@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { type Coordinates, getDistanceM } from '../../../src/domain/geo';
+import type { RegionId } from '../../../src/domain/regions';
 import type { ResortRows } from '../tables/joinResorts';
 import { roundCoordinates } from './roundCoordinates';
 
@@ -55,6 +56,10 @@ function isInOtherValley(
   );
 }
 
+export function needsFarRadius(regionId: RegionId, nearPlaceCount: number): boolean {
+  return regionId !== 'alps' && nearPlaceCount < MIN_NEAR_PLACE_COUNT;
+}
+
 /** Returns the `candidates` that belong to the resort, ordered by base and then by distance. */
 export function selectLodging<Place extends Candidate>(
   candidates: readonly Place[],
@@ -72,7 +77,8 @@ export function selectLodging<Place extends Candidate>(
   if (rows.resort.region === 'alps') {
     const neighborBases = listNeighborBases(rows, allResorts);
     selected = selected.filter((entry) => !isInOtherValley(entry, neighborBases));
-  } else if (selected.length < MIN_NEAR_PLACE_COUNT) {
+  }
+  if (needsFarRadius(rows.resort.region, selected.length)) {
     selected = byDistance
       .filter(({ distanceM }) => distanceM <= FAR_RADIUS_M)
       .slice(0, MAX_FAR_PLACE_COUNT);

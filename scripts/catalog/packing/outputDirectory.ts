@@ -2,6 +2,8 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync
 import path from 'node:path';
 import type { PackedFiles } from './serializeCatalog';
 
+export const DEFAULT_OUTPUT_DIRECTORY = 'src/catalog/packed';
+
 /** Lists only shards, so that a mistaken `directory` never loses an unrelated file. */
 function listObsoleteShards(directory: string, files: PackedFiles): string[] {
   const shardDirectory = path.join(directory, 'surroundings');

@@ -6,7 +6,7 @@ import { type AnyRow, getFileName, TABLE_DEFINITIONS, type TableName } from './s
 
 export type ParsedTable = { rows: AnyRow[]; problems: Problem[] };
 
-function normalizeCell(cell: string): string {
+export function normalizeCell(cell: string): string {
   return cell.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 

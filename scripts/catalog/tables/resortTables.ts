@@ -11,7 +11,7 @@ export const resorts = defineTable(
     state: cell.optional(cell.text),
     is_main: cell.flag,
     has_summer_skiing: cell.flag,
-    /** OpenSkiData merges this resort with a neighbour, so a refresh must keep its rows. */
+    /** OpenSkiData merges this resort with a neighbour, so a refresh keeps its area and lifts. */
     is_split: cell.flag,
     ...PROVENANCE_COLUMNS,
   },

@@ -38,6 +38,8 @@ const DEFAULT_CELLS = {
     run_convention: 'europe',
   },
   skiAreaCorrections: { reason: 'Synthetic' },
+  excludedAreas: { map_name: 'Test Sector', reason: 'sector' },
+  lifts: { osm_id: 'way/1', bottom_lat: 47, bottom_lon: 11, top_lat: 47.01, top_lon: 11.01 },
   baseLifts: { rank: 1, elev_m: 1000 },
   tickets: { price: 60, currency: 'EUR' },
   rates: { currency: 'EUR', per_euro: 1 },
