@@ -61,3 +61,18 @@ test('smaller hills widen the list to the whole region, and loading pauses at th
   await expect(ranking.getText(/Loading goes on at/)).toBeVisible();
   expect(openMeteo.wasQuotaExceeded()).toBe(false);
 });
+
+test('smaller hills are not offered when all are beyond the travel limit', async ({
+  page,
+  ranking,
+  trip,
+}) => {
+  await page.goto('/trip?region=north-america');
+
+  await trip.chooseTown('Munich');
+  await trip.chooseTravelLimit('200 km');
+  await trip.close();
+
+  await expect(ranking.getText('No resorts within your travel limit')).toBeVisible();
+  await expect(ranking.getButton('Include smaller hills')).toHaveCount(0);
+});

@@ -26,6 +26,16 @@ test('Tab and Enter open a resort', async ({ page, ranking, resortDetail }) => {
   await expect(resortDetail.getHeading(name)).toBeVisible();
 });
 
+test('Back returns focus to the row that was opened', async ({ ranking, resortDetail }) => {
+  await ranking.open();
+  const rowButton = ranking.getButton(/^Number 3,/);
+  await rowButton.press('Enter');
+
+  await resortDetail.getButton('Back').press('Enter');
+
+  await expect(rowButton).toBeFocused();
+});
+
 test('a slider follows the arrow keys, Home and End', async ({ page, weights }) => {
   await page.goto('/weights');
   await pressTabUntilFocused(weights.getSlider('Price'));

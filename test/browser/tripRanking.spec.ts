@@ -64,6 +64,17 @@ test('a trip that outlasts the forecast says where the forecast ends', async ({ 
   await expect(ranking.getText(/^The forecast ends on Wed,? 27 Jan/)).toBeVisible();
 });
 
+test('new dates return a scrolled list to rank 1', async ({ ranking, trip }) => {
+  await ranking.open();
+  await ranking.scrollToRank(15);
+
+  await trip.open();
+  await trip.chooseDates('Tomorrow');
+  await trip.close();
+
+  await expect(ranking.getRowAtRank(1)).toBeInViewport();
+});
+
 test.describe('with an Ikon Base Pass', () => {
   const bigSky = getResort('big-sky');
   const resorts = [bigSky, getResort('copper-mountain')];

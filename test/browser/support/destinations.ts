@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export type Destination = {
   address: string;
@@ -68,5 +68,5 @@ export const DESTINATIONS = { ...SCREENS, ...SHEETS };
 
 export async function openDestination(page: Page, { address, getContent }: Destination) {
   await page.goto(address);
-  await getContent(page).waitFor();
+  await expect(getContent(page)).toBeVisible();
 }
