@@ -1,5 +1,6 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { createFakePhone } from '../support/fakePhone';
 import { launchAppAtUrl, PHONE_COMPONENTS, restartApp } from './appHarness';
 import { enterText, getButton, pressButton, runUntilIdle } from './interactions';
@@ -55,6 +56,16 @@ describe('a failed save', () => {
     expect(screen.getByText(FAILURE_MESSAGE)).toBeVisible();
     expect(getNoteField()).toHaveDisplayValue(NOTE_TEXT);
   });
+
+  if (Platform.OS === 'ios') {
+    it('is announced to VoiceOver, which has no live regions', async () => {
+      const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+      await launchWithFailedSave();
+
+      expect(announce).toHaveBeenCalledWith(expect.stringMatching(FAILURE_MESSAGE));
+    });
+  }
 
   it('is completed by Retry once there is space', async () => {
     const phone = await launchWithFailedSave();

@@ -78,6 +78,17 @@ describe('with location on, the position', () => {
     expect(app.state.position).toEqual(INNSBRUCK);
   });
 
+  it('is forgotten without a warning when a one-time permission has expired', async () => {
+    const app = await launchOfflineRuntime();
+    await enableLocationAt(app, INNSBRUCK);
+    app.phone.location.readPosition.mockResolvedValue({ kind: 'expired' });
+
+    await app.actions.refreshPosition();
+
+    expect(app.state).toMatchObject({ position: null, locationStatus: 'idle' });
+    expect(app.state.user.settings.isLocationEnabled).toBe(false);
+  });
+
   it('is forgotten when location is turned off', async () => {
     const app = await launchOfflineRuntime();
     await enableLocationAt(app, INNSBRUCK);

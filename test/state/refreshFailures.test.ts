@@ -129,6 +129,19 @@ describe('a launch without the weather service', () => {
     expect(app.state.failedResortIds.size).toBe(0);
   });
 
+  it('repeats within a minute the requests that a change of network left hanging', async () => {
+    const phone = createFakePhone();
+    phone.openMeteo.injectFault({ kind: 'timeout' }, Infinity);
+    const app = await launchRuntime(phone);
+
+    phone.setOnline(false);
+    phone.openMeteo.clearFaults();
+    phone.setOnline(true);
+    await phone.clock.advanceBy(MINUTE_MS);
+
+    expect(Object.keys(app.state.conditions)).toEqual(ALPS_IDS);
+  });
+
   it('loads at once on Retry after hours on a network that reaches nothing', async () => {
     const phone = createFakePhone();
     phone.openMeteo.injectFault({ kind: 'network-error' }, Infinity);

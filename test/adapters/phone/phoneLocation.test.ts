@@ -52,6 +52,13 @@ describe("the phone's location source", () => {
     expect(getCurrentPositionAsync).not.toHaveBeenCalled();
   });
 
+  it('tells a lapsed "Allow Once" apart from a denial', async () => {
+    const status = ExpoLocation.PermissionStatus.UNDETERMINED;
+    getForegroundPermissionsAsync.mockResolvedValue({ ...DENIED, status, canAskAgain: true });
+
+    expect(await location.readPosition({ canPrompt: false })).toEqual({ kind: 'expired' });
+  });
+
   it('fails when location services are off', async () => {
     getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
 
