@@ -7,6 +7,8 @@ export const MAX_QUERY_LENGTH = 100;
 /** How much more a whole name, or the start of one, counts than a match elsewhere in a name. */
 const WHOLE_NAME_BOOST = 8;
 const NAME_START_BOOST = 2;
+/** A lenient reading of shorter text would match almost anything. */
+const MIN_LENIENT_LENGTH = 4;
 
 export type NameEntry<Item> = {
   item: Item;
@@ -27,15 +29,17 @@ type Attempt = { words: string[]; fuzzy: SearchOptions['fuzzy'] };
 /** Readings of a query from strict to lenient, so that near misses never dilute real matches. */
 function listAttempts(words: string[]): Attempt[] {
   const essentialWords = removeOptionalWords(words);
+  // People append a country or state, as in "Zermatt Switzerland" or "Cardrona New Zealand".
+  const shortenedQueries = [essentialWords.slice(0, -1), essentialWords.slice(0, -2)].filter(
+    (shortened) => shortened.join('').length >= MIN_LENIENT_LENGTH,
+  );
   return [
     { words, fuzzy: false },
     { words: essentialWords, fuzzy: false },
-    { words: essentialWords, fuzzy: (word) => (word.length >= 4 ? 1 : false) },
+    { words: essentialWords, fuzzy: (word) => (word.length >= MIN_LENIENT_LENGTH ? 1 : false) },
     // Two swapped letters are an edit distance of 2.
-    { words: essentialWords, fuzzy: (word) => (word.length >= 4 ? 2 : false) },
-    // People append a country or state, as in "Zermatt Switzerland" or "Cardrona New Zealand".
-    { words: essentialWords.slice(0, -1), fuzzy: false },
-    { words: essentialWords.slice(0, -2), fuzzy: false },
+    { words: essentialWords, fuzzy: (word) => (word.length >= MIN_LENIENT_LENGTH ? 2 : false) },
+    ...shortenedQueries.map((shortened) => ({ words: shortened, fuzzy: false })),
   ];
 }
 

@@ -43,6 +43,8 @@ export function createLinking(links: Links): LinkingOptions<RouteParams> {
     config,
     getInitialURL: () => links.getInitialUrl(),
     subscribe: (listener) => links.subscribeToUrls(listener),
+    // Without an action, a link replaces the stack. The default would push a second Ranking.
+    getActionFromState: () => undefined,
     getStateFromPath: (path) => parsePath(path) ?? parsePath(NOT_FOUND_PATH),
   };
 }
