@@ -1,5 +1,5 @@
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import type { NativeScrollEvent, NativeSyntheticEvent, ViewStyle } from 'react-native';
 import type { Store } from 'tinybase/store';
 import type { Catalog } from './domain/catalog';
 import type { Conditions } from './domain/conditions';
@@ -183,13 +183,24 @@ export type ListProps<Item> = {
   ListEmptyComponent: ReactElement;
   ListFooterComponent: ReactElement;
   contentContainerStyle: ViewStyle;
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   refreshing: boolean;
   onRefresh: () => void;
+};
+
+export type SlideInProps = {
+  /** Each change of this value slides `children` into place. */
+  trigger: unknown;
+  /** The vertical distance to start from. 0 means no movement. */
+  offset: number;
+  durationMs: number;
+  children: ReactNode;
 };
 
 export type PlatformComponents = {
   /** Keys its rows by index, so that a re-sort updates the mounted rows in place. */
   List: <Item>(props: ListProps<Item>) => ReactElement;
+  SlideIn: ComponentType<SlideInProps>;
   Slider: ComponentType<SliderProps>;
   /** Fills its parent. */
   Map: ComponentType<MapProps>;

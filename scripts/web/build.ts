@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
+import { addRegionPreload } from './addRegionPreload';
 import { addServiceWorker } from './addServiceWorker';
 
 const { values: options } = parseArgs({
@@ -12,4 +13,5 @@ execFileSync(
   ['scripts/expo.cjs', 'export', '--platform', 'web', '--output-dir', outputDirectory],
   { stdio: 'inherit' },
 );
+addRegionPreload(outputDirectory);
 void addServiceWorker(outputDirectory);

@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 /** A calendar date as `YYYY-MM-DD`, without a time zone. String order is date order. */
 export type IsoDate = string;
 
@@ -12,8 +14,13 @@ export const DAY_MS = 24 * HOUR_MS;
 export const SUNDAY = 0;
 export const SATURDAY = 6;
 
+// Scoring asks for the same few dates once for each resort, and `toISOString` is slow.
+const formatEpochDay = memoize((epochDay: number) =>
+  new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+);
+
 export function getDateAtOffset(timestampMs: number, utcOffsetSeconds: number): IsoDate {
-  return new Date(timestampMs + utcOffsetSeconds * SECOND_MS).toISOString().slice(0, 10);
+  return formatEpochDay(Math.floor((timestampMs + utcOffsetSeconds * SECOND_MS) / DAY_MS));
 }
 
 /** The date in the device's time zone. */

@@ -5,6 +5,7 @@ import type { Language } from '../domain/languages';
 import type { ExchangeRates } from '../domain/money';
 import type { Resort } from '../domain/resort';
 import type { Units } from '../domain/units';
+import type { Factor } from '../domain/weights';
 import { createDateFormatter, type DateFormatter } from './dateFormatter';
 import { createMoneyFormatter, type MoneyFormatter } from './moneyFormatter';
 import { STATE_NAMES } from './stateNames';
@@ -16,6 +17,7 @@ export type Localization = UnitFormatter &
   MoneyFormatter & {
     t: TFunction;
     formatCountry: (countryCode: string) => string;
+    formatFactor: (factor: Factor) => string;
     formatState: (state: string) => string;
     formatResortName: (resort: Resort) => string;
   };
@@ -42,6 +44,7 @@ export function createLocalization(options: LocalizationOptions): Localization {
     ...createMoneyFormatter(locale, currency, rates),
     t,
     formatCountry: memoize((countryCode: string) => countryNames.of(countryCode) ?? countryCode),
+    formatFactor: memoize((factor: Factor) => t(`factors.${factor}`)),
     formatState: (state) => STATE_NAMES[state]?.[language] ?? state,
     formatResortName: (resort) =>
       language === 'zh' ? (resort.chineseName ?? resort.name) : resort.name,

@@ -11,7 +11,7 @@ export function FactorBar({
   factor: Factor;
   score: number | null;
 }): ReactElement {
-  const styles = useStyles();
+  const styles = useFactorBarStyles();
   return (
     <View style={styles.track}>
       <View style={[styles.fill, styles[factor], { width: `${Math.round(score ?? 0)}%` }]} />
@@ -19,7 +19,7 @@ export function FactorBar({
   );
 }
 
-const useStyles = createThemedStyles(({ color }) => ({
+export const useFactorBarStyles = createThemedStyles(({ color }) => ({
   track: { flex: 1, height: 6, borderRadius: radius.full, backgroundColor: color.line },
   fill: { height: '100%', borderRadius: radius.full },
   snow: { backgroundColor: color.factor.snow },

@@ -62,13 +62,14 @@ export function SnowBars(props: SnowBarsProps): ReactElement {
   const paths = buildPaths(props);
   return (
     <Svg
+      aria-hidden
       width={width}
       height={height}
       viewBox={`0 0 ${days.length * SLOT_WIDTH} ${height}`}
       preserveAspectRatio="none"
     >
       <Path d={paths.dry} fill={color.line} />
-      <Path d={paths.past} fill={color.textMuted} fillOpacity={0.6} />
+      {paths.past !== '' && <Path d={paths.past} fill={color.textMuted} fillOpacity={0.6} />}
       <Path d={paths.near} fill={color.factor.snow} />
       <Path d={paths.far} fill={color.factor.snow} fillOpacity={0.45} />
     </Svg>

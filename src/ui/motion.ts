@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
 
-const TRANSITION_DURATION_MS = 220;
+export const TRANSITION_DURATION_MS = 220;
 
 export const ReducedMotionContext = createContext(true);
 

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { createPhoneMap } from '../../src/adapters/phone/map/createPhoneMap';
 import { PhoneList } from '../../src/adapters/phone/PhoneList';
 import { PhoneModalLayer } from '../../src/adapters/phone/PhoneModalLayer';
+import { PhoneSlideIn } from '../../src/adapters/phone/PhoneSlideIn';
 import { PhoneSlider } from '../../src/adapters/phone/PhoneSlider';
 import { App } from '../../src/App';
 import type { PlatformComponents } from '../../src/ports';
@@ -25,6 +26,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 /** Those of a build without a Google Maps key: the native map on iOS, the SVG map on Android. */
 export const PHONE_COMPONENTS: PlatformComponents = {
   List: PhoneList,
+  SlideIn: PhoneSlideIn,
   Slider: PhoneSlider,
   Map: createPhoneMap({ canMountNativeMap: Platform.OS === 'ios' }),
   ModalLayer: PhoneModalLayer,

@@ -1,7 +1,19 @@
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { recordMatchCounts } from './support/recordMatchCounts';
 
 const DISPLACED = '[style*="translateY("]:not([style*="translateY(0px)"])';
+
+/** Only the rows use the Web Animations API. */
+async function recordWebAnimations(page: Page) {
+  const animationIds: string[] = [];
+  const session = await page.context().newCDPSession(page);
+  session.on('Animation.animationStarted', ({ animation }) => {
+    if (animation.type === 'WebAnimation') animationIds.push(animation.id);
+  });
+  await session.send('Animation.enable');
+  return animationIds;
+}
 
 test.use({ weather: 'storms' });
 
@@ -21,7 +33,7 @@ for (const { title, reducedMotion, expectsMotion } of [
     await page.emulateMedia({ reducedMotion });
     await ranking.open();
     const readSheetCounts = await recordMatchCounts(page, `${DISPLACED}:has(input[type=range])`);
-    const readRowCounts = await recordMatchCounts(page, `${DISPLACED} > [data-testid=resort-row]`);
+    const rowAnimations = await recordWebAnimations(page);
 
     await weights.open();
     await weights.setWeights({ Snow: 2, Price: 5, Lodging: 0 });
@@ -29,7 +41,7 @@ for (const { title, reducedMotion, expectsMotion } of [
 
     expect({
       hasSheetMoved: (await readSheetCounts()).some((count) => count > 0),
-      haveRowsMoved: (await readRowCounts()).some((count) => count > 0),
+      haveRowsMoved: rowAnimations.length > 0,
     }).toEqual({ hasSheetMoved: expectsMotion, haveRowsMoved: expectsMotion });
   });
 }

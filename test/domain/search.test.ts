@@ -81,7 +81,7 @@ describe('resort search', () => {
     expect(search('meribel', 1).entries[0]).toMatchObject({ kind: 'village', name: 'Méribel' });
   });
 
-  it.each(['', '.*', 'qqqxxzzy'])('finds nothing for "%s"', (query) => {
+  it.each(['', '.*', 'qqqxxzzy', '<b>qqqzzz</b>'])('finds nothing for "%s"', (query) => {
     expect(search(query, 1).entries).toEqual([]);
   });
 

@@ -11,6 +11,7 @@ import { createPhoneLinks } from './phoneLinks';
 import { PhoneList } from './PhoneList';
 import { createPhoneLocation } from './phoneLocation';
 import { PhoneModalLayer } from './PhoneModalLayer';
+import { PhoneSlideIn } from './PhoneSlideIn';
 import { PhoneSlider } from './PhoneSlider';
 import { createSqliteStorage } from './sqliteStorage';
 
@@ -27,6 +28,7 @@ export function createPhonePorts(): Omit<Ports, 'catalog'> {
     haptics: { playSelectionFeedback: () => void selectionAsync() },
     components: {
       List: PhoneList,
+      SlideIn: PhoneSlideIn,
       Slider: PhoneSlider,
       Map: createPhoneMap({ canMountNativeMap }),
       ModalLayer: PhoneModalLayer,

@@ -6,6 +6,7 @@ import { browserLinks } from './browserLinks';
 import { BrowserList } from './BrowserList';
 import { browserLocation } from './browserLocation';
 import { BrowserModalLayer } from './BrowserModalLayer';
+import { BrowserSlideIn } from './BrowserSlideIn';
 import { BrowserSlider } from './BrowserSlider';
 import { browserStorage } from './browserStorage';
 import { startFocusRestoration } from './focusRestoration';
@@ -33,6 +34,7 @@ export function createBrowserPorts(): Omit<Ports, 'catalog'> {
     haptics: { playSelectionFeedback: noop },
     components: {
       List: BrowserList,
+      SlideIn: BrowserSlideIn,
       Slider: BrowserSlider,
       Map: createWebMap(buildSettings),
       ModalLayer: BrowserModalLayer,

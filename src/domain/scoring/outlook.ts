@@ -35,9 +35,10 @@ export function getOutlook(
   { nowMs, trip }: When,
 ): Outlook | null {
   const { days } = conditions;
-  const forecastDays = days.filter((day) => day.date >= today).slice(0, FORECAST_DAY_COUNT);
-  if (forecastDays.length === 0) return null;
-  const pastDays = days.filter((day) => day.date < today).slice(-PAST_DAY_COUNT);
+  const todayIndex = days.findIndex((day) => day.date >= today);
+  if (todayIndex === -1) return null;
+  const forecastDays = days.slice(todayIndex, todayIndex + FORECAST_DAY_COUNT);
+  const pastDays = days.slice(Math.max(0, todayIndex - PAST_DAY_COUNT), todayIndex);
   const snow = summarizeSnow(conditions, pastDays, today, nowMs);
 
   if (trip === null) {

@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
-import { createElement, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { createElement, useEffect, useState, type ComponentType } from 'react';
 import { useLocalization } from '../../i18n/localization';
 import { useAppState } from '../../state/hooks';
 import { selectRefreshStatus } from '../../state/selectors/refresh';

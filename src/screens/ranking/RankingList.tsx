@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RankedResort } from '../../domain/scoring/rank';
 import { useLocalization } from '../../i18n/localization';
@@ -7,6 +7,7 @@ import { useActions, useAppState, usePorts } from '../../state/hooks';
 import { useRanking } from '../../state/useRanking';
 import { FLOATING_BAR_CLEARANCE } from '../../ui/FloatingButton';
 import { useGutterWidth } from '../../ui/layout';
+import { TRANSITION_DURATION_MS } from '../../ui/motion';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { space } from '../../ui/theme';
 import { EmptyRanking } from '../shared/EmptyRanking';
@@ -14,7 +15,7 @@ import { ResortRow } from '../shared/ResortRow';
 import { RankingFooter } from './RankingFooter';
 import { RankingNotices } from './RankingNotices';
 import { ShareTopButton } from './ShareTopButton';
-import { useReorderTransition } from './useReorderTransition';
+import { useSlideOffsets } from './useSlideOffsets';
 import { useScrollReset } from './useScrollReset';
 
 /** The share button follows this rank, which keeps it off the first screen. */
@@ -22,11 +23,11 @@ const SHARE_BUTTON_RANK = 10;
 
 export function RankingList(): ReactElement {
   const { t } = useLocalization();
-  const { List } = usePorts().components;
+  const { List, SlideIn } = usePorts().components;
   const { refreshNow } = useActions();
-  const setList = useScrollReset();
+  const scrollResetProps = useScrollReset();
   const rows = useRanking();
-  const getTransitionStyle = useReorderTransition(rows);
+  const getSlideOffset = useSlideOffsets(rows);
   const gutterWidth = useGutterWidth();
   const { bottom } = useSafeAreaInsets();
   const isPaused = useAppState((state) => state.resumesAtMs !== null);
@@ -46,9 +47,13 @@ export function RankingList(): ReactElement {
             <SectionHeading title={t('ranking.outOfSeasonHeading')} />
           </View>
         )}
-        <Animated.View style={getTransitionStyle(item, index)}>
+        <SlideIn
+          trigger={rows}
+          offset={getSlideOffset(item, index)}
+          durationMs={TRANSITION_DURATION_MS}
+        >
           <ResortRow scored={item.scored} rank={index + 1} total={item.total} />
-        </Animated.View>
+        </SlideIn>
         {index + 1 === Math.min(rows.length, SHARE_BUTTON_RANK) && <ShareTopButton />}
       </>
     );
@@ -56,7 +61,7 @@ export function RankingList(): ReactElement {
 
   return (
     <List
-      ref={setList}
+      {...scrollResetProps}
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={<RankingNotices />}

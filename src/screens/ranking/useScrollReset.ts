@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef } from 'react';
-import type { ListHandle } from '../../ports';
+import type { ListHandle, ListProps } from '../../ports';
 import type { AppState } from '../../state/appState';
 import { useAppState } from '../../state/hooks';
 import { selectRegionId, selectTrip, selectWeights } from '../../state/selectors/preferences';
@@ -16,16 +16,23 @@ function selectRankingCriteria(state: AppState): string {
   ]);
 }
 
-/** Returns a list ref. The list returns to rank 1 when the user changes what is ranked, or how. */
-export function useScrollReset(): (list: ListHandle | null) => void {
+/** Returns list props that scroll to rank 1 when the user changes what is ranked, or how. */
+export function useScrollReset(): Pick<ListProps<unknown>, 'ref' | 'onScroll'> {
   const listRef = useRef<ListHandle>(null);
+  const offsetRef = useRef(0);
   const criteria = useAppState(selectRankingCriteria);
 
   useLayoutEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    // Scrolling forces a synchronous layout, even if the offset does not change.
+    if (offsetRef.current > 0) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [criteria]);
 
-  return (list) => {
-    listRef.current = list;
+  return {
+    ref: (list) => {
+      listRef.current = list;
+    },
+    onScroll: ({ nativeEvent }) => {
+      offsetRef.current = nativeEvent.contentOffset.y;
+    },
   };
 }

@@ -15,7 +15,7 @@ type FactorRowProps = { scored: ScoredResort; factor: Factor; weight: number };
 
 export function FactorRow({ scored, factor, weight }: FactorRowProps): ReactElement {
   const localization = useLocalization();
-  const { t } = localization;
+  const { t, formatFactor } = localization;
   const isNarrow = useIsNarrow();
   const nameWidth = useScaledWidth(76);
   const scoreWidth = useScaledWidth(28);
@@ -25,7 +25,7 @@ export function FactorRow({ scored, factor, weight }: FactorRowProps): ReactElem
     <View accessible style={commonStyles.wrappingRow}>
       <FactorIcon factor={factor} size={17} />
       <AppText variant="label" style={{ minWidth: nameWidth }}>
-        {t(`factors.${factor}`)}
+        {formatFactor(factor)}
       </AppText>
       <FactorBar factor={factor} score={score} />
       <AppText

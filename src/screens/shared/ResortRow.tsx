@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getActiveScore, type ScoredResort } from '../../domain/scoring/scoreFactors';
-import { FACTORS } from '../../domain/weights';
+import type { ScoredResort } from '../../domain/scoring/scoreFactors';
 import { useLocalization } from '../../i18n/localization';
 import { formatScore } from '../../i18n/resortText';
 import { useAppState } from '../../state/hooks';
 import { AppText } from '../../ui/AppText';
 import { commonStyles } from '../../ui/commonStyles';
-import { FactorBar } from '../../ui/FactorBar';
-import { FactorIcon } from '../../ui/FactorIcon';
+import { FactorBarStrip } from '../../ui/FactorBarStrip';
 import { PassBadges, WarningBadges } from '../../ui/ResortBadges';
 import { SnowBars } from '../../ui/SnowBars';
 import { createThemedStyles, space } from '../../ui/theme';
@@ -71,14 +69,7 @@ export function ResortRow({ scored, rank, total }: ResortRowProps): ReactElement
             </AppText>
             <WarningBadges outlook={outlook} />
           </View>
-          <View style={styles.factors}>
-            {FACTORS.map((factor) => (
-              <View key={factor} style={styles.factor}>
-                <FactorIcon factor={factor} size={13} />
-                <FactorBar factor={factor} score={getActiveScore(scored, factor)} />
-              </View>
-            ))}
-          </View>
+          <FactorBarStrip scored={scored} />
           <View style={styles.snow}>
             <AppText variant="caption" tone="muted" style={commonStyles.fill}>
               {text.snowLine}
@@ -119,8 +110,6 @@ const useStyles = createThemedStyles(({ color }) => ({
   },
   total: { marginVertical: -space.xs },
   location: { minHeight: 21 },
-  factors: { flexDirection: 'row', gap: space.sm, paddingVertical: space.xs },
-  factor: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   snow: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, minHeight: 20 },
   favourite: { position: 'absolute', top: 0, right: space.xs },
 }));

@@ -28,7 +28,7 @@ export function getResortRowText(
   isPending: boolean,
   localization: Localization,
 ): ResortRowText {
-  const { t, formatResortName, formatSnow } = localization;
+  const { t, formatFactor, formatResortName, formatSnow } = localization;
   const { resort, outlook, scores } = scored;
   const locationParts = [
     // In the large countries outside the Alps, the country alone says little.
@@ -54,7 +54,7 @@ export function getResortRowText(
     snowLine,
     spokenDetails: spokenParts.filter(Boolean).join(', '),
     spokenScores: scored.activeFactors
-      .map((factor) => `${t(`factors.${factor}`)} ${formatScore(scores[factor])}`)
+      .map((factor) => `${formatFactor(factor)} ${formatScore(scores[factor])}`)
       .join(', '),
   };
 }

@@ -20,7 +20,7 @@ const INACTIVE_MESSAGE_KEYS = {
 } as const;
 
 export function WeightSlider({ factor }: { factor: Factor }): ReactElement {
-  const { t } = useLocalization();
+  const { t, formatFactor } = useLocalization();
   const { color } = useTheme();
   const { components, haptics } = usePorts();
   const { setWeight } = useActions();
@@ -40,12 +40,12 @@ export function WeightSlider({ factor }: { factor: Factor }): ReactElement {
         <View aria-hidden style={[commonStyles.row, { minWidth: labelWidth }]}>
           <FactorIcon factor={factor} size={18} />
           <AppText variant="label" tone={isActive ? 'default' : 'muted'}>
-            {t(`factors.${factor}`)}
+            {formatFactor(factor)}
           </AppText>
         </View>
         <View style={styles.slider}>
           <components.Slider
-            accessibilityLabel={t(`factors.${factor}`)}
+            accessibilityLabel={formatFactor(factor)}
             value={weight}
             maxValue={MAX_WEIGHT}
             isDisabled={!isActive}
