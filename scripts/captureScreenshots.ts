@@ -21,7 +21,7 @@ async function tapButton(page: Page, name: RegExp): Promise<void> {
 
 async function routeSyntheticWeather(page: Page): Promise<void> {
   const model = createStormModel({ seed: 1 });
-  await page.route('https://**', (route) => route.abort());
+  await page.route(/^https:/, (route) => route.abort());
   await page.route('https://api.open-meteo.com/**', (route) => {
     const query = parseForecastQuery(route.request().url());
     return route.fulfill({ body: serializeLocations(buildWireLocations(query, model, NOW_MS)) });

@@ -39,7 +39,9 @@ export function StatusLine(): ReactElement {
         <AppText variant="footnote" tone="muted" style={commonStyles.shrink}>
           {status}
         </AppText>
-        <RefreshCw size={12} color={color.textMuted} />
+        <View>
+          <RefreshCw size={12} color={color.textMuted} />
+        </View>
       </Touchable>
       <View style={commonStyles.shrink}>
         <WeatherCredit />
@@ -57,5 +59,11 @@ const styles = StyleSheet.create({
     marginVertical: -space.xs,
     paddingHorizontal: space.lg,
   },
-  status: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  status: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.xs,
+  },
 });

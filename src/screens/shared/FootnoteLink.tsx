@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../ui/AppText';
+import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useOpenLink } from './useOpenLink';
 
@@ -27,6 +28,6 @@ export function FootnoteLink({ label, url }: { label: string; url: string }): Re
 }
 
 const styles = StyleSheet.create({
-  link: { maxWidth: '100%' },
+  link: { maxWidth: '100%', paddingVertical: space.xs },
   text: { textDecorationLine: 'underline' },
 });

@@ -43,19 +43,21 @@ export function WeightSlider({ factor }: { factor: Factor }): ReactElement {
             {formatFactor(factor)}
           </AppText>
         </View>
-        <View style={styles.slider}>
-          <components.Slider
-            accessibilityLabel={formatFactor(factor)}
-            value={weight}
-            maxValue={MAX_WEIGHT}
-            isDisabled={!isActive}
-            colors={{ fill: color.factor[factor], track: color.line, thumb: color.sliderThumb }}
-            onChange={handleChange}
-          />
+        <View style={[commonStyles.row, styles.control]}>
+          <View style={commonStyles.fill}>
+            <components.Slider
+              accessibilityLabel={formatFactor(factor)}
+              value={weight}
+              maxValue={MAX_WEIGHT}
+              isDisabled={!isActive}
+              colors={{ fill: color.factor[factor], track: color.line, thumb: color.sliderThumb }}
+              onChange={handleChange}
+            />
+          </View>
+          <AppText aria-hidden variant="strong" style={styles.value}>
+            {weight}
+          </AppText>
         </View>
-        <AppText aria-hidden variant="strong" style={styles.value}>
-          {weight}
-        </AppText>
       </View>
       {!isActive && factor !== 'price' && (
         <AppText variant="caption" tone="muted">
@@ -67,6 +69,6 @@ export function WeightSlider({ factor }: { factor: Factor }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  slider: { flexGrow: 1, flexBasis: 130 },
+  control: { flexGrow: 1, flexBasis: 150 },
   value: { minWidth: 16, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
