@@ -23,7 +23,7 @@ const alwaysOnline: Connectivity = {
 function checkOpenMeteoReachable({ clock }: Ports): Promise<boolean> {
   const response = fetch(`${buildSettings.openMeteoUrl}?latitude=0&longitude=0`);
   return applyTimeout(response, PROBE_TIMEOUT_MS, clock).then(
-    () => true,
+    ({ ok }) => ok,
     () => false,
   );
 }

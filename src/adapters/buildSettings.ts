@@ -1,3 +1,5 @@
+export const OPENSTREETMAP_CREDIT = '© OpenStreetMap contributors';
+
 export type BuildSettings = {
   openMeteoUrl: string;
   openMeteoKey: string | null;
@@ -14,6 +16,6 @@ export const buildSettings: BuildSettings = {
   openMeteoKey: process.env.EXPO_PUBLIC_OPEN_METEO_KEY || null,
   bookingAffiliateId: process.env.EXPO_PUBLIC_BOOKING_AFFILIATE_ID || null,
   tileUrl: process.env.EXPO_PUBLIC_TILE_URL || 'https://tile.openstreetmap.org/{z}/{x}/{y}.png',
-  tileCredit: process.env.EXPO_PUBLIC_TILE_CREDIT || '© OpenStreetMap contributors',
+  tileCredit: process.env.EXPO_PUBLIC_TILE_CREDIT || OPENSTREETMAP_CREDIT,
   webUrl: process.env.EXPO_PUBLIC_WEB_URL || null,
 };

@@ -1,24 +1,13 @@
 import type { Persister, Persists } from 'tinybase/persisters';
 import type { StorePersister } from '../ports';
+import type { SerialQueue } from './serialQueue';
 
 /** TinyBase reports this error when it loads from a storage that holds nothing yet. */
 const EMPTY_STORAGE_MESSAGE = 'tinybase:1:null';
 
-export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
-
-/** Runs tasks one at a time, in order. */
-export function createTaskQueue(): TaskQueue {
-  let lastTask: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = lastTask.then(task, task);
-    lastTask = result;
-    return result;
-  };
-}
-
 type PersisterOptions = {
   createPersister(onError: (error: unknown) => void): Persister<Persists.StoreOrMergeableStore>;
-  enqueue: TaskQueue;
+  enqueue: SerialQueue;
   /** Applies the writes of other tabs to the store. */
   autoLoads: boolean;
 };

@@ -7,6 +7,7 @@ import type { ResortId } from './resort';
 import { createTrip, findDateRangeProblem, type DateRangeProblem, type Trip } from './trip';
 import { FACTORS, type Weights } from './weights';
 
+export const APP_SCHEME = 'wheretoski';
 export const MAX_ADDRESS_LENGTH = 2000;
 
 export type AddressProblem =

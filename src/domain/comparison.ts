@@ -1,12 +1,12 @@
 import max from 'lodash/max';
 
 /**
- * For each of `merits`, whether it is the highest. `null` is unknown. Nothing is marked if every
+ * For each of `values`, whether it is the highest. `null` is unknown. Nothing is marked if every
  * known value is the same, because then no resort stands out.
  */
-export function markBest(merits: readonly (number | null)[]): boolean[] {
-  const knownMerits = merits.filter((merit) => merit !== null);
-  const highest = max(knownMerits);
-  const hasWinner = knownMerits.some((merit) => merit !== highest);
-  return merits.map((merit) => hasWinner && merit === highest);
+export function markBest(values: readonly (number | null)[]): boolean[] {
+  const knownValues = values.filter((value) => value !== null);
+  const highest = max(knownValues);
+  const hasWinner = knownValues.some((value) => value !== highest);
+  return values.map((value) => hasWinner && value === highest);
 }

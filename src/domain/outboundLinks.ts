@@ -16,10 +16,6 @@ export type BookingContext = {
   affiliateId: string | null;
 };
 
-export function isHttpUrl(url: string): boolean {
-  return /^https?:\/\/\S+$/i.test(url);
-}
-
 function buildUrl(baseUrl: string, parameters: Record<string, string>): string {
   return `${baseUrl}?${new URLSearchParams(parameters).toString()}`;
 }

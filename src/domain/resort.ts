@@ -35,8 +35,7 @@ export type Resort = {
   website: string | null;
 };
 
-export const DIFFICULTIES = ['novice', 'easy', 'intermediate', 'advanced', 'expert'] as const;
-export type Difficulty = (typeof DIFFICULTIES)[number];
+export type Difficulty = 'novice' | 'easy' | 'intermediate' | 'advanced' | 'expert';
 
 export type Pistes = {
   /** Mapped length. Includes unrated runs, so it can exceed the sum of `km`. */

@@ -70,7 +70,9 @@ export function formatSnowSummary(outlook: Outlook | null, localization: Localiz
   const amount = outlook.freshSnow.totalCm >= 1 ? formatSnow(outlook.freshSnow.totalCm) : null;
   if (outlook.mode === 'trip')
     return amount ? t('row.freshSnow', { amount }) : t('row.noFreshSnow');
-  return joinFacts([lastSnowfall, amount]);
+  return outlook.snow.daysSinceSnowfall === null || amount === null
+    ? lastSnowfall
+    : joinFacts([lastSnowfall, t('resort.snowIn72h', { amount })]);
 }
 
 /** Names the most severe hazard. */

@@ -5,6 +5,7 @@ import type { ActionContext } from './actions/context';
 import type { LocationActions } from './actions/locationActions';
 import type { Refresher } from './actions/refresher';
 import type { AppState } from './appState';
+import { createRetryBackoff } from './retryBackoff';
 import { selectOpenRegionId, selectRefreshTargets } from './selectors/refresh';
 
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
@@ -17,13 +18,14 @@ export function startRefreshTriggers(
   actions: CatalogActions & LocationActions,
 ): Unsubscribe {
   const { clock, connectivity, lifecycle, locale } = ports;
+  const backoff = createRetryBackoff();
   let regionId = selectOpenRegionId(appStore.getState());
   let targets = selectRefreshTargets(appStore.getState());
-  let cancelPoll = clock.startTimer(POLL_INTERVAL_MS, poll);
+  let cancelPoll = clock.startTimer(POLL_INTERVAL_MS, pollConditions);
 
   function schedulePoll(delayMs: number): void {
     cancelPoll();
-    cancelPoll = clock.startTimer(delayMs, poll);
+    cancelPoll = clock.startTimer(delayMs, pollConditions);
   }
 
   /** The poll interval, shortened so that a poll coincides with the end of a quota pause. */
@@ -32,11 +34,15 @@ export function startRefreshTriggers(
     return pauseMs > 0 ? Math.min(pauseMs, POLL_INTERVAL_MS) : POLL_INTERVAL_MS;
   }
 
-  function poll(): void {
+  function pollConditions(): void {
     // Requests that were in flight across a suspension or a network change are likely to fail.
     const hadPendingRequests = appStore.getState().pendingResortIds.size > 0;
     appStore.setState({ nowMs: clock.getNowMs() });
-    void refresher.refreshStale({ retriesFailed: true });
+    const hasFailures = appStore.getState().failedResortIds.size > 0;
+    if (!hasFailures) backoff.reset();
+    void refresher.refreshStale({
+      retriesFailed: hasFailures && backoff.claimRetry(clock.getNowMs()),
+    });
     schedulePoll(Math.min(getPollDelayMs(), hadPendingRequests ? RECHECK_DELAY_MS : Infinity));
   }
 
@@ -63,12 +69,14 @@ export function startRefreshTriggers(
     connectivity.subscribe((isOnline) => {
       if (isOnline === appStore.getState().isOnline) return;
       appStore.setState({ isOnline });
-      poll();
+      backoff.reset();
+      pollConditions();
     }),
     lifecycle.subscribeToForeground(() => {
       appStore.setState({ deviceLocale: locale.getDeviceLocale() });
       void actions.refreshPosition();
-      poll();
+      backoff.reset();
+      pollConditions();
     }),
   ];
 

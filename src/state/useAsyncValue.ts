@@ -9,13 +9,13 @@ export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Val
 
   useEffect(() => {
     let isCurrent = true;
-    function settle(result: AsyncValue<Value>): void {
+    function setResult(result: AsyncValue<Value>): void {
       if (isCurrent) setSettled({ load, result });
     }
     function startLoad(): void {
       load().then(
-        (value) => settle({ kind: 'loaded', value }),
-        () => settle({ kind: 'failed', retry: startLoad }),
+        (value) => setResult({ kind: 'loaded', value }),
+        () => setResult({ kind: 'failed', retry: startLoad }),
       );
     }
     startLoad();

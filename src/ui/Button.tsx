@@ -17,28 +17,18 @@ export type ButtonAction = { label: string; onPress: () => void };
 type ButtonProps = ButtonAction & {
   variant?: keyof typeof TONE_BY_VARIANT;
   icon?: LucideIcon;
-  accessibilityLabel?: string;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
 export function Button(props: ButtonProps): ReactElement {
-  const {
-    label,
-    onPress,
-    variant = 'soft',
-    icon: Icon,
-    accessibilityLabel,
-    isDisabled,
-    style,
-  } = props;
+  const { label, onPress, variant = 'soft', icon: Icon, isDisabled, style } = props;
   const styles = useStyles();
   const { color } = useTheme();
   const tone = TONE_BY_VARIANT[variant];
 
   return (
     <Touchable
-      aria-label={accessibilityLabel}
       onPress={onPress}
       disabled={isDisabled}
       style={[styles.button, styles[variant], style]}

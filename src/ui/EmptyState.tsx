@@ -1,7 +1,7 @@
 import MountainSnow from 'lucide-react-native/icons/mountain-snow';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
+import { LiveText } from './LiveText';
 import { Button, type ButtonAction } from './Button';
 import { commonStyles } from './commonStyles';
 import { space, useTheme } from './theme';
@@ -17,9 +17,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <MountainSnow size={40} strokeWidth={1.5} color={color.textMuted} />
-      <AppText aria-live="polite" style={commonStyles.centeredText}>
-        {message}
-      </AppText>
+      <LiveText style={commonStyles.centeredText}>{message}</LiveText>
       {action && <Button variant="primary" {...action} />}
     </View>
   );

@@ -2,7 +2,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from './AppText';
+import { LiveText } from './LiveText';
 import { commonStyles } from './commonStyles';
 import { IconButton } from './IconButton';
 
@@ -21,9 +21,7 @@ export function Stepper(props: StepperProps): ReactElement {
   const { label, decrementLabel, incrementLabel, value, minValue, maxValue, onChange } = props;
   return (
     <View style={commonStyles.row}>
-      <AppText aria-live="polite" variant="strong" style={commonStyles.fill}>
-        {label}
-      </AppText>
+      <LiveText variant="strong">{label}</LiveText>
       <IconButton
         icon={CircleMinus}
         label={decrementLabel}

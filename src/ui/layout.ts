@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_TABLE_WIDTH = 350;
+const MIN_HEIGHT_FOR_TOOLBAR = 500;
 const MAX_CONTENT_WIDTHS = { text: 640, map: 1120 };
 
 export type ContentKind = keyof typeof MAX_CONTENT_WIDTHS;
@@ -17,6 +18,12 @@ export function useGutterWidth(contentKind: ContentKind = 'text'): number {
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_TABLE_WIDTH;
+}
+
+/** `true` if landscape or large text leaves too little height to pin a toolbar. */
+export function useIsShort(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_HEIGHT_FOR_TOOLBAR;
 }
 
 /** Scales the width of a text column with the user's text size. */

@@ -58,7 +58,8 @@ export function getSliderValues(): number[] {
 
 /** Sends the native event of a drag in progress. The finger is never lifted. */
 export async function dragSlider(label: FactorLabel, value: number) {
-  await runUntilIdle(() => fireEvent(getSlider(label), 'change', { nativeEvent: { value } }));
+  const nativeSlider = getSlider(label).findByType('RNCSlider');
+  await runUntilIdle(() => fireEvent(nativeSlider, 'change', { nativeEvent: { value } }));
 }
 
 /** Opens the Weights sheet and gives all the weight to one factor. */

@@ -99,6 +99,6 @@ describe('a camera', () => {
 
     await pressButton('Open anyway');
 
-    expect(phone.links.openInExternalBrowser.mock.calls).toEqual([[url]]);
+    expect(phone.links.openInAppBrowser.mock.calls).toEqual([[url]]);
   });
 });

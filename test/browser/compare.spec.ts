@@ -73,3 +73,15 @@ test('across regions, prices share one currency and no score names a winner', as
   await expect(compare.getText(/^Scores are relative to each region/)).toBeVisible();
   await expect(compare.getCells('score')).toHaveCount(0);
 });
+
+test('a resort of another region opened from a comparison is ranked in its own field', async ({
+  page,
+}) => {
+  await page.goto('/compare?resorts=zermatt,vail');
+  const whistlerLatitude = getResort('whistler-blackcomb').summit.lat.toFixed(4);
+  const fieldRequest = page.waitForRequest((request) => request.url().includes(whistlerLatitude));
+
+  await page.getByRole('button', { name: vail.name, exact: true }).click();
+
+  expect((await (await fieldRequest).response())?.status()).toBe(200);
+});

@@ -33,9 +33,10 @@ test('a shared top five reopens as it was, and overwrites no record of the reade
   const topNames = await ranking.readTopNames(5);
   await ranking.scrollToRank(10);
   const { lines, link } = await copySharedText(ranking.getButton('Share the top five'));
-  expect(lines.slice(1)).toEqual(
-    topNames.map((name, index) => `${index + 1}. ${name} · No fresh snow`),
-  );
+  expect(lines.slice(1)).toEqual([
+    ...topNames.map((name, index) => `${index + 1}. ${name} · No fresh snow`),
+    'Weather by Open-Meteo.com',
+  ]);
 
   await test.step('become a reader with other weights, dates and region', async () => {
     await page.goto('/weights');
@@ -89,7 +90,7 @@ test('a shared resort holds its name, snow and link, and no position, distance o
   const sharedText = await copySharedText(resortDetail.getButton('Share'));
 
   expect(sharedText).toEqual({
-    lines: ['Sölden · No snow in 14 days'],
+    lines: ['Sölden · No snow in 14 days', 'Weather by Open-Meteo.com'],
     link: `${baseURL}/resort/solden`,
   });
 });

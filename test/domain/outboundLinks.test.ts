@@ -1,9 +1,9 @@
 import { getDistanceM } from '../../src/domain/geo';
+import { isHttpUrl } from '../../src/domain/httpUrl';
 import {
   buildAerialSearchLink,
   buildBookingLink,
   buildDirectionsUrl,
-  isHttpUrl,
 } from '../../src/domain/outboundLinks';
 import { buildResort, FRIDAY, SATURDAY, SUNDAY, TODAY } from '../support/builders';
 

@@ -38,7 +38,7 @@ describe('the resorts that are fetched', () => {
     const app = await launchRuntime();
     const listRequestedIds = trackRequestedIds(app.phone.openMeteo);
 
-    app.actions.setOpenResorts([SMALL_HILL.id]);
+    app.actions.openResorts([SMALL_HILL.id]);
     await app.waitUntilIdle();
 
     expect(listRequestedIds()).toEqual([SMALL_HILL.id]);

@@ -37,7 +37,7 @@ export function createSharedPorts(): SharedPorts {
       url: buildSettings.openMeteoUrl,
       apiKey: buildSettings.openMeteoKey,
       clock: systemClock,
-      fetch: (url, options) => fetch(url, options),
+      fetch: (url, options) => fetch(url, { ...options, credentials: 'omit' }),
     }),
     connectivity: createConnectivity(),
     lifecycle,

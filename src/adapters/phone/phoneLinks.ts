@@ -1,10 +1,11 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform, Share } from 'react-native';
+import { APP_SCHEME } from '../../domain/address';
 import type { Clock, Links, OpenResult } from '../../ports';
 import { applyTimeout } from '../timeout';
 
 /** Appending a path, which starts with a slash, gives `wheretoski://resort/solden`. */
-const APP_SCHEME_PREFIX = 'wheretoski:/';
+const APP_SCHEME_PREFIX = `${APP_SCHEME}:/`;
 const REACHABILITY_TIMEOUT_MS = 4000;
 
 function getOpenResult(opening: Promise<unknown>): Promise<OpenResult> {
@@ -37,7 +38,11 @@ export function createPhoneLinks({
     openInExternalBrowser: (url) => getOpenResult(Linking.openURL(url)),
     openInAppBrowser: (url) => getOpenResult(openBrowserAsync(url)),
     checkReachable: (url) =>
-      applyTimeout(fetch(url, { method: 'HEAD' }), REACHABILITY_TIMEOUT_MS, clock).then(
+      applyTimeout(
+        fetch(url, { method: 'HEAD', credentials: 'omit' }),
+        REACHABILITY_TIMEOUT_MS,
+        clock,
+      ).then(
         ({ status }) => !isUnavailableStatus(status),
         // iOS and Android block cleartext requests from apps, though their browsers allow them.
         () => url.startsWith('http:'),

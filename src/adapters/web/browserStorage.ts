@@ -1,7 +1,8 @@
 import { createLocalPersister } from 'tinybase/persisters/persister-browser';
 import { createIndexedDbPersister } from 'tinybase/persisters/persister-indexed-db';
 import type { Storage } from '../../ports';
-import { createStorePersister, createTaskQueue } from '../storePersister';
+import { createSerialQueue } from '../serialQueue';
+import { createStorePersister } from '../storePersister';
 
 /**
  * User records use localStorage, whose synchronous writes survive an immediate reload. The cache
@@ -14,7 +15,7 @@ export const browserStorage: Storage = {
         name === 'user'
           ? createLocalPersister(store, 'where-to-ski.user', onError)
           : createIndexedDbPersister(store, 'where-to-ski.cache', undefined, onError),
-      enqueue: createTaskQueue(),
+      enqueue: createSerialQueue(),
       autoLoads: name === 'user',
     }),
   // Browsers compact their storage themselves and expose no API for it.

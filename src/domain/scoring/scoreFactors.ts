@@ -20,7 +20,6 @@ export type ScoringContext = Omit<MeasureContext, 'tripDates'> &
 export type FactorScores = Record<Factor, number>;
 
 export type ScoredResort = MeasuredResort & {
-  isInField: boolean;
   scores: FactorScores;
   /** The factors that can count towards a total. They are the same for the whole region. */
   activeFactors: readonly Factor[];
@@ -102,7 +101,6 @@ export function scoreFactors(
 
   return measuredResorts.map((measured) => ({
     ...measured,
-    isInField: isInField(measured.resort, context),
     scores: scoreResort(measured),
     activeFactors,
   }));

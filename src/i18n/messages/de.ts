@@ -277,6 +277,7 @@ export const de: Messages = {
     prices: 'Preise',
     dayTicket: 'Tageskarte Erwachsene',
     priceDate: 'Preisstand {{month}}',
+    typical: 'typisch',
     typicalTicket: 'Typisch für ähnliche Gebiete',
     room: 'Zimmer pro Nacht',
     roomBasis: { nearest: 'Typisch nahe der Talstation', area: 'Typisch für die Gegend' },
@@ -423,6 +424,7 @@ export const de: Messages = {
     copied: 'In die Zwischenablage kopiert',
     failed: 'Teilen hat nicht geklappt',
     rankingHeading: 'Wo Ski fahren: {{region}}, {{dates}}',
+    filtered: 'mit meinen Filtern',
     compareHeading: 'Skigebiete im Vergleich: {{dates}}',
   },
   settings: {

@@ -271,6 +271,7 @@ export const en = {
     prices: 'Prices',
     dayTicket: 'Adult day ticket',
     priceDate: 'Price as of {{month}}',
+    typical: 'typical',
     typicalTicket: 'Typical for similar resorts',
     room: 'Room for a night',
     roomBasis: { nearest: 'Typical near the first lift', area: 'Typical for the area' },
@@ -414,6 +415,7 @@ export const en = {
     copied: 'Copied to the clipboard',
     failed: 'Sharing did not work',
     rankingHeading: 'Where to ski: {{region}}, {{dates}}',
+    filtered: 'with my filters',
     compareHeading: 'Resorts compared: {{dates}}',
   },
   settings: {

@@ -273,6 +273,7 @@ export const es: Messages = {
     prices: 'Precios',
     dayTicket: 'Ticket diario de adulto',
     priceDate: 'Precio de {{month}}',
+    typical: 'típico',
     typicalTicket: 'Habitual en centros similares',
     room: 'Habitación por noche',
     roomBasis: { nearest: 'Habitual cerca del primer remonte', area: 'Habitual en la zona' },
@@ -419,6 +420,7 @@ export const es: Messages = {
     copied: 'Copiado al portapapeles',
     failed: 'No se pudo compartir',
     rankingHeading: 'Dónde esquiar: {{region}}, {{dates}}',
+    filtered: 'con mis filtros',
     compareHeading: 'Comparación de centros de esquí: {{dates}}',
   },
   settings: {

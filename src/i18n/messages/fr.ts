@@ -279,6 +279,7 @@ export const fr: Messages = {
     prices: 'Tarifs',
     dayTicket: 'Forfait journée adulte',
     priceDate: 'Prix relevé en {{month}}',
+    typical: 'prix type',
     typicalTicket: 'Prix type de stations similaires',
     room: 'Chambre pour une nuit',
     roomBasis: { nearest: 'Prix type près de la première remontée', area: 'Prix type du secteur' },
@@ -428,6 +429,7 @@ export const fr: Messages = {
     copied: 'Copié dans le presse-papiers',
     failed: 'Le partage a échoué',
     rankingHeading: 'Où skier\u00a0: {{region}}, {{dates}}',
+    filtered: 'avec mes filtres',
     compareHeading: 'Comparatif de stations\u00a0: {{dates}}',
   },
   settings: {

@@ -273,6 +273,7 @@ export const it: Messages = {
     prices: 'Prezzi',
     dayTicket: 'Giornaliero adulti',
     priceDate: 'Prezzo di {{month}}',
+    typical: 'tipico',
     typicalTicket: 'Tipico di località simili',
     room: 'Camera per una notte',
     roomBasis: {
@@ -424,6 +425,7 @@ export const it: Messages = {
     copied: 'Copiato negli appunti',
     failed: 'Condivisione non riuscita',
     rankingHeading: 'Dove sciare: {{region}}, {{dates}}',
+    filtered: 'con i miei filtri',
     compareHeading: 'Località a confronto: {{dates}}',
   },
   settings: {

@@ -270,6 +270,7 @@ export const zh: Messages = {
     prices: '价格',
     dayTicket: '成人单日雪票',
     priceDate: '{{month}}的价格',
+    typical: '参考价',
     typicalTicket: '同类雪场参考价',
     room: '每晚房价',
     roomBasis: { nearest: '上山缆车附近参考价', area: '当地参考价' },
@@ -412,6 +413,7 @@ export const zh: Messages = {
     copied: '已复制到剪贴板',
     failed: '分享失败',
     rankingHeading: '去哪滑雪：{{region}}，{{dates}}',
+    filtered: '已按我的条件筛选',
     compareHeading: '雪场对比：{{dates}}',
   },
   settings: {

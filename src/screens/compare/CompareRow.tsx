@@ -25,7 +25,7 @@ export function CompareRow({ line, resorts, showsScores }: CompareRowProps): Rea
   const { t, formatResortName } = useLocalization();
   const cells = resorts.map(line.getCell);
   if (cells.every((cell) => cell === null)) return null;
-  const bestMarks = markBest(cells.map((cell) => cell?.merit ?? null));
+  const bestMarks = markBest(cells.map((cell) => cell?.sortValue ?? null));
 
   function renderCell(scored: ScoredResort, index: number): ReactElement {
     const { text = NO_VALUE, detail, graphic } = cells[index] ?? {};

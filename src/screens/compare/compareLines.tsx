@@ -12,8 +12,8 @@ import { TerrainBar } from '../../ui/TerrainBar';
 
 export type CompareCell = {
   text: string;
-  /** The cell with the highest merit is marked as the best of its line. */
-  merit: number | null;
+  /** The cell with the highest value is marked as the best of its line. */
+  sortValue: number | null;
   detail?: string;
   graphic?: ReactElement;
 };
@@ -46,7 +46,7 @@ function listScoreLines({ localization: { t }, weights }: CompareContext): Compa
         // A closed resort is not the winner, whatever its score.
         return total === null
           ? null
-          : { text: formatScore(total), merit: scored.isInSeason ? total : total - 100 };
+          : { text: formatScore(total), sortValue: scored.isInSeason ? total : total - 100 };
       },
     },
     {
@@ -54,7 +54,7 @@ function listScoreLines({ localization: { t }, weights }: CompareContext): Compa
       title: t('compare.verdict'),
       getCell(scored) {
         const verdict = getVerdict(scored);
-        return verdict && { text: t(`verdict.${verdict}`), merit: null };
+        return verdict && { text: t(`verdict.${verdict}`), sortValue: null };
       },
     },
   ];
@@ -77,7 +77,7 @@ function listConditionLines({
         const graphic = (
           <SnowByDay days={outlook.forecastDays} today={today} maxCm={maxSnowfallCm} />
         );
-        return { text: formatSnow(totalCm), merit: Math.round(totalCm), graphic };
+        return { text: formatSnow(totalCm), sortValue: Math.round(totalCm), graphic };
       },
     },
     {
@@ -85,7 +85,7 @@ function listConditionLines({
       title: t('resort.base'),
       getCell({ outlook }) {
         const baseCm = outlook?.snow.baseCm ?? null;
-        return baseCm === null ? null : { text: formatSnow(baseCm), merit: Math.round(baseCm) };
+        return baseCm === null ? null : { text: formatSnow(baseCm), sortValue: Math.round(baseCm) };
       },
     },
     {
@@ -96,7 +96,7 @@ function listConditionLines({
         outlook?.weather
           ? {
               text: formatWeatherSummary(outlook.weather, localization),
-              merit: outlook.weather.score,
+              sortValue: outlook.weather.score,
             }
           : null,
     },
@@ -112,7 +112,7 @@ function listMountainLines({ localization }: CompareContext): CompareLine[] {
       getCell: ({ resort: { pistes } }) =>
         pistes && {
           text: formatLength(pistes.totalKm),
-          merit: pistes.totalKm,
+          sortValue: pistes.totalKm,
           graphic: <TerrainBar pistes={pistes} />,
         },
     },
@@ -121,7 +121,7 @@ function listMountainLines({ localization }: CompareContext): CompareLine[] {
       title: t('resort.topStation'),
       getCell: ({ resort }) => ({
         text: formatElevation(resort.summitElevM),
-        merit: resort.summitElevM,
+        sortValue: resort.summitElevM,
       }),
     },
     {
@@ -129,7 +129,7 @@ function listMountainLines({ localization }: CompareContext): CompareLine[] {
       title: t('resort.vertical'),
       getCell({ resort }) {
         const verticalM = resort.summitElevM - resort.baseElevM;
-        return { text: formatElevation(verticalM), merit: verticalM };
+        return { text: formatElevation(verticalM), sortValue: verticalM };
       },
     },
     {
@@ -137,7 +137,7 @@ function listMountainLines({ localization }: CompareContext): CompareLine[] {
       title: t('factors.distance'),
       factor: 'distance',
       getCell: ({ distanceKm }) =>
-        distanceKm === null ? null : { text: formatDistance(distanceKm), merit: -distanceKm },
+        distanceKm === null ? null : { text: formatDistance(distanceKm), sortValue: -distanceKm },
     },
   ];
 }
@@ -146,7 +146,7 @@ function listCostLines({ localization, costContext }: CompareContext): CompareLi
   const { t, formatMoney, formatEstimate } = localization;
   function createPriceCell(price: Money, format: (money: Money) => string): CompareCell {
     const converted = convertMoney(price, costContext.currency, costContext.rates);
-    return { text: format(converted), merit: -converted.amount };
+    return { text: format(converted), sortValue: -converted.amount };
   }
 
   return [
@@ -157,21 +157,28 @@ function listCostLines({ localization, costContext }: CompareContext): CompareLi
         text:
           passCoverage.map((coverage) => formatPassBadge(coverage, localization)).join('\n') ||
           t('compare.notCovered'),
-        merit: -paidDayCount,
+        sortValue: -paidDayCount,
       }),
     },
     {
       id: 'ticket',
       title: t('compare.ticket'),
       factor: 'price',
-      getCell: ({ dailyTicket }) => createPriceCell(dailyTicket, formatMoney),
+      getCell({ resort, dailyTicket }) {
+        const cell = createPriceCell(dailyTicket, formatMoney);
+        const isTypical = resort.ticket.observedMonth === null && dailyTicket.amount > 0;
+        return isTypical ? { ...cell, sortValue: null, detail: t('resort.typicalTicket') } : cell;
+      },
     },
     {
       id: 'room',
       title: t('resort.room'),
       factor: 'lodging',
       getCell: ({ resort }) =>
-        resort.lodging && createPriceCell(resort.lodging.nightly, formatEstimate),
+        resort.lodging && {
+          ...createPriceCell(resort.lodging.nightly, formatEstimate),
+          detail: t(`resort.roomBasis.${resort.lodging.basis}`),
+        },
     },
     {
       id: 'cost',
@@ -179,7 +186,7 @@ function listCostLines({ localization, costContext }: CompareContext): CompareLi
       getCell(scored) {
         const { total, lodging } = estimateTripCost(scored, costContext);
         if (lodging !== null) return createPriceCell(total, formatEstimate);
-        return { text: formatEstimate(total), merit: null, detail: t('resort.ticketsOnly') };
+        return { text: formatEstimate(total), sortValue: null, detail: t('resort.ticketsOnly') };
       },
     },
   ];

@@ -7,7 +7,7 @@ import { useLocalization } from '../../i18n/localization';
 import { useActions, useAppState } from '../../state/hooks';
 import { selectHeldPasses, selectUnits } from '../../state/selectors/preferences';
 import { useRowCount } from '../../state/useRanking';
-import { AppText } from '../../ui/AppText';
+import { LiveText } from '../../ui/LiveText';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup, ChoiceGroup } from '../../ui/ChipGroup';
@@ -80,9 +80,7 @@ export function FiltersSheet(): ReactElement {
       />
       <TravelLimitGroup />
       <View style={commonStyles.row}>
-        <AppText aria-live="polite" variant="strong" style={commonStyles.fill}>
-          {t('ranking.resortCount', { count: rowCount })}
-        </AppText>
+        <LiveText variant="strong">{t('ranking.resortCount', { count: rowCount })}</LiveText>
         <Button
           label={t('filters.clearAll')}
           onPress={() => updateFilters(DEFAULT_FILTERS)}

@@ -1,5 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { MAX_ADDRESS_LENGTH } from '../../domain/address';
+import { APP_SCHEME, MAX_ADDRESS_LENGTH } from '../../domain/address';
 import type { Links } from '../../ports';
 import type { RouteParams } from './routes';
 
@@ -39,7 +39,7 @@ function parsePath(path: string): ReturnType<typeof getStateFromPath> {
 
 export function createLinking(links: Links): LinkingOptions<RouteParams> {
   return {
-    prefixes: ['wheretoski://', links.appUrlPrefix],
+    prefixes: [`${APP_SCHEME}://`, links.appUrlPrefix],
     config,
     getInitialURL: () => links.getInitialUrl(),
     subscribe: (listener) => links.subscribeToUrls(listener),

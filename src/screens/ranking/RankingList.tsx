@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RankedResort } from '../../domain/scoring/rank';
@@ -21,7 +21,8 @@ import { useScrollReset } from './useScrollReset';
 /** The share button follows this rank, which keeps it off the first screen. */
 const SHARE_BUTTON_RANK = 10;
 
-export function RankingList(): ReactElement {
+/** `toolbar` scrolls away with the list. */
+export function RankingList({ toolbar }: { toolbar: ReactNode }): ReactElement {
   const { t } = useLocalization();
   const { List, SlideIn } = usePorts().components;
   const { refreshNow } = useActions();
@@ -64,7 +65,12 @@ export function RankingList(): ReactElement {
       {...scrollResetProps}
       data={rows}
       renderItem={renderRow}
-      ListHeaderComponent={<RankingNotices />}
+      ListHeaderComponent={
+        <>
+          {toolbar}
+          <RankingNotices />
+        </>
+      }
       ListEmptyComponent={<EmptyRanking />}
       ListFooterComponent={<RankingFooter />}
       contentContainerStyle={{

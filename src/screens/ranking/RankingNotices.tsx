@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../i18n/localization';
 import { useActions, useAppState } from '../../state/hooks';
-import { selectTrip } from '../../state/selectors/preferences';
+import { selectRegionId, selectTrip } from '../../state/selectors/preferences';
+import { selectRegionsInSeason } from '../../state/selectors/resorts';
 import {
   useActiveFactors,
   useEffectiveWeights,
@@ -60,9 +61,11 @@ export function RankingNotices(): ReactElement {
     ({ locationStatus, position }) =>
       position === null && (locationStatus === 'revoked' || locationStatus === 'failed'),
   );
-  const listedResorts = useListedResorts();
-  const isOutOfSeason =
-    listedResorts.length > 0 && !listedResorts.some(({ isInSeason }) => isInSeason);
+  const isOutOfSeason = useAppState(
+    (state) =>
+      selectRegionId(state) in state.resortsByRegion &&
+      !selectRegionsInSeason(state).includes(selectRegionId(state)),
+  );
 
   return (
     <View style={styles.container}>

@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useLocalization } from '../../i18n/localization';
 import { IconButton } from '../../ui/IconButton';
+import { useIsShort } from '../../ui/layout';
 import type { ScreenProps } from '../navigation/routes';
 import { Screen } from '../shared/Screen';
 import { RankingButtons } from './RankingButtons';
@@ -12,6 +13,7 @@ import { RankingToolbar } from './RankingToolbar';
 
 export function RankingScreen({ navigation }: ScreenProps<'Ranking'>): ReactElement {
   const { t } = useLocalization();
+  const isShort = useIsShort();
 
   return (
     <Screen
@@ -36,11 +38,11 @@ export function RankingScreen({ navigation }: ScreenProps<'Ranking'>): ReactElem
           />
         </>
       }
-      toolbar={<RankingToolbar />}
+      toolbar={!isShort && <RankingToolbar />}
     >
       {/* The buttons precede the list in focus order, or hundreds of rows would come first. */}
       <RankingButtons />
-      <RankingList />
+      <RankingList toolbar={isShort && <RankingToolbar />} />
     </Screen>
   );
 }

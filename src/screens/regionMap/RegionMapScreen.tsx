@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ResortId } from '../../domain/resort';
 import { useLocalization } from '../../i18n/localization';
@@ -43,7 +43,7 @@ function RankedMap({ metric }: { metric: MapMetric }): ReactElement {
 
   return (
     <>
-      <View style={commonStyles.fill}>
+      <View style={styles.map}>
         <ResortDotsMap
           rows={rows}
           metric={metric}
@@ -99,7 +99,13 @@ export function RegionMapScreen({ navigation }: ScreenProps<'RegionMap'>): React
         </>
       }
     >
-      <View style={[commonStyles.fill, { paddingHorizontal: gutterWidth, paddingBottom: bottom }]}>
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={[
+          styles.content,
+          { paddingHorizontal: gutterWidth, paddingBottom: bottom },
+        ]}
+      >
         <View style={[commonStyles.wrappingRow, styles.chips]}>
           <Chip
             shape="pill"
@@ -117,12 +123,14 @@ export function RegionMapScreen({ navigation }: ScreenProps<'RegionMap'>): React
         </View>
         <Legend metric={metric} />
         <RankedMap metric={metric} />
-      </View>
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  map: { flex: 1, minHeight: 200 },
   chips: { paddingHorizontal: space.lg },
   footer: { paddingLeft: space.lg, paddingRight: space.xs },
   credit: { flex: 1, alignItems: 'flex-start' },

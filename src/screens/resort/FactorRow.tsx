@@ -4,6 +4,7 @@ import { getActiveScore, type ScoredResort } from '../../domain/scoring/scoreFac
 import type { Factor } from '../../domain/weights';
 import { useLocalization } from '../../i18n/localization';
 import { formatScore } from '../../i18n/resortText';
+import { useAppState } from '../../state/hooks';
 import { AppText } from '../../ui/AppText';
 import { commonStyles } from '../../ui/commonStyles';
 import { FactorBar } from '../../ui/FactorBar';
@@ -19,6 +20,9 @@ export function FactorRow({ scored, factor, weight }: FactorRowProps): ReactElem
   const isNarrow = useIsNarrow();
   const nameWidth = useScaledWidth(76);
   const scoreWidth = useScaledWidth(28);
+  const isPending = useAppState((state) => state.pendingResortIds.has(scored.resort.id));
+  const isLoading =
+    isPending && scored.outlook === null && (factor === 'snow' || factor === 'weather');
   const score = getActiveScore(scored, factor);
 
   return (
@@ -40,7 +44,7 @@ export function FactorRow({ scored, factor, weight }: FactorRowProps): ReactElem
         tone="muted"
         style={isNarrow ? styles.valueBelow : styles.valueBeside}
       >
-        {formatFactorValue(scored, factor, localization)}
+        {isLoading ? t('common.loading') : formatFactorValue(scored, factor, localization)}
         {score !== null && weight === 0 && `\n${t('resort.weightZero')}`}
       </AppText>
     </View>

@@ -15,7 +15,7 @@ const MIN_LABELLED_CM = 3;
 /** Only local maxima are labelled, because the labels of adjacent bars would overlap. */
 function isLabelled(amountsCm: readonly number[], index: number): boolean {
   const [previous = 0, current = 0, next = 0] = [index - 1, index, index + 1].map(
-    (at) => amountsCm[at],
+    (dayIndex) => amountsCm[dayIndex],
   );
   return current >= MIN_LABELLED_CM && current > previous && current >= next;
 }

@@ -1,7 +1,7 @@
 import type { ScoredResort } from '../../domain/scoring/scoreFactors';
 import type { Factor } from '../../domain/weights';
 import type { Localization } from '../../i18n/localization';
-import { formatWeatherSummary } from '../../i18n/resortText';
+import { formatWeatherSummary, joinFacts } from '../../i18n/resortText';
 
 function formatSnowValue({ outlook }: ScoredResort, { t, formatSnow }: Localization): string {
   if (!outlook?.freshSnow) return t('common.noData');
@@ -9,9 +9,15 @@ function formatSnowValue({ outlook }: ScoredResort, { t, formatSnow }: Localizat
   return t(outlook.mode === 'now' ? 'resort.snowIn72h' : 'resort.freshSnow', { amount });
 }
 
-function formatPriceValue({ dailyTicket }: ScoredResort, { t, formatMoney }: Localization): string {
+function formatPriceValue(
+  { resort, dailyTicket }: ScoredResort,
+  { t, formatMoney }: Localization,
+): string {
   if (dailyTicket.amount === 0) return t('resort.onYourPass');
-  return t('resort.perDay', { price: formatMoney(dailyTicket) });
+  return joinFacts([
+    t('resort.perDay', { price: formatMoney(dailyTicket) }),
+    resort.ticket.observedMonth === null && t('resort.typical'),
+  ]);
 }
 
 function formatLodgingValue({ resort }: ScoredResort, { t, formatEstimate }: Localization): string {

@@ -28,7 +28,7 @@ export function LocationCard(): ReactElement {
         <Navigation size={20} color={color.accent} />
         <ItemText title={t('settings.location')} subtitle={t('settings.locationHint')} />
         <Switch
-          aria-label={t('settings.location')}
+          accessibilityLabel={t('settings.location')}
           value={isOn}
           trackColor={{ false: color.textMuted, true: color.factor.snow }}
           thumbColor={color.sliderThumb}

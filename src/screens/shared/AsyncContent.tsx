@@ -17,7 +17,7 @@ export function AsyncContent<Value>({ result, children }: AsyncContentProps<Valu
     case 'loading':
       return (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           color={color.accent}
           style={styles.indicator}
         />

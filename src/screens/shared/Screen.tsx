@@ -12,7 +12,7 @@ import { useAppNavigation } from '../navigation/routes';
 import { AppNotices } from './AppNotices';
 import { useAddressQuery } from './useAddressQuery';
 
-type ScreenProps = PropsWithChildren<{
+type ScreenLayoutProps = PropsWithChildren<{
   title: string;
   /** `root` has no back button. `untitled` is for a screen whose content shows the title. */
   header?: 'root' | 'titled' | 'untitled';
@@ -29,7 +29,7 @@ export function Screen({
   actions,
   toolbar,
   children,
-}: ScreenProps): ReactElement {
+}: ScreenLayoutProps): ReactElement {
   const styles = useStyles();
   const { t } = useLocalization();
   const navigation = useAppNavigation();

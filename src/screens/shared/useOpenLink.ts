@@ -1,4 +1,4 @@
-import { isHttpUrl } from '../../domain/outboundLinks';
+import { isHttpUrl } from '../../domain/httpUrl';
 import { useLocalization } from '../../i18n/localization';
 import { usePorts } from '../../state/hooks';
 import { useToast } from '../../ui/Toast';

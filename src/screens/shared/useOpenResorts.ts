@@ -5,13 +5,8 @@ import { useActions } from '../../state/hooks';
 
 /** Keeps the conditions of `resortIds` fresh while the screen is focused. */
 export function useOpenResorts(resortIds: readonly ResortId[]): void {
-  const { setOpenResorts } = useActions();
+  const { openResorts } = useActions();
   // A string is compared by value, so an equal array does not rerun the effect.
   const joinedIds = resortIds.join(',');
-  useFocusEffect(
-    useCallback(() => {
-      setOpenResorts(joinedIds.split(','));
-      return () => setOpenResorts([]);
-    }, [joinedIds, setOpenResorts]),
-  );
+  useFocusEffect(useCallback(() => openResorts(joinedIds.split(',')), [joinedIds, openResorts]));
 }

@@ -18,11 +18,14 @@ export function useShare(): (content: ShareContent) => void {
   const { t, formatResortName } = localization;
   const showToast = useToast();
 
-  function formatLine({ resort, outlook }: MeasuredResort): string {
-    const hasRealSnow = Boolean(outlook?.freshSnow) && !forecast.isSample;
+  function hasRealSnow({ outlook }: MeasuredResort): boolean {
+    return Boolean(outlook?.freshSnow) && !forecast.isSample;
+  }
+
+  function formatLine(measured: MeasuredResort): string {
     return joinFacts([
-      formatResortName(resort),
-      hasRealSnow && formatSnowSummary(outlook, localization),
+      formatResortName(measured.resort),
+      hasRealSnow(measured) && formatSnowSummary(measured.outlook, localization),
     ]);
   }
 
@@ -30,7 +33,8 @@ export function useShare(): (content: ShareContent) => void {
     const resortLines = resorts
       .map(formatLine)
       .map((line, index) => (isNumbered ? `${index + 1}. ${line}` : line));
-    const lines = [heading, ...resortLines, links.appUrlPrefix + path];
+    const credit = resorts.some(hasRealSnow) && t('conditions.credit');
+    const lines = [heading, ...resortLines, credit, links.appUrlPrefix + path];
     const result = await links.shareText(lines.filter(Boolean).join('\n'));
     if (result === 'copied' || result === 'failed') showToast(t(`share.${result}`));
   }

@@ -7,6 +7,7 @@ import type { DateData } from 'react-native-calendars';
 import { listDates } from '../../domain/dates';
 import { useLocalization } from '../../i18n/localization';
 import { AppText } from '../../ui/AppText';
+import { LiveText } from '../../ui/LiveText';
 import { IconButton } from '../../ui/IconButton';
 import { createThemedStyles, radius } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -33,9 +34,9 @@ export function CalendarHeader({ month, addMonth }: CalendarHeaderProps): ReactE
           label={t('trip.previousMonth')}
           onPress={() => addMonth(-1)}
         />
-        <AppText aria-live="polite" variant="strong" style={styles.column}>
+        <LiveText variant="strong" style={styles.month}>
           {formatMonthAndYear(month.toString('yyyy-MM'))}
-        </AppText>
+        </LiveText>
         <IconButton icon={ChevronRight} label={t('trip.nextMonth')} onPress={() => addMonth(1)} />
       </View>
       <View aria-hidden style={styles.row}>
@@ -81,7 +82,11 @@ export function CalendarDay({
       onPress={() => onPress?.(date)}
       style={[styles.day, isSelected && styles.selectedDay]}
     >
-      <AppText variant="label" tone={isSelected ? 'onAccent' : 'default'}>
+      <AppText
+        variant="label"
+        tone={isSelected ? 'onAccent' : 'default'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {date.day}
       </AppText>
     </Touchable>
@@ -90,6 +95,7 @@ export function CalendarDay({
 
 const useStyles = createThemedStyles(({ color }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
+  month: { textAlign: 'center' },
   column: { flex: 1, textAlign: 'center' },
   day: { alignItems: 'center', width: '96%', minWidth: 0, borderRadius: radius.md },
   selectedDay: { backgroundColor: color.accent },

@@ -6,7 +6,7 @@ import { createTrip, MAX_TRIP_DAY_COUNT, MAX_TRIP_LEAD_DAY_COUNT } from '../../d
 import { useLocalization } from '../../i18n/localization';
 import { useActions, useAppState } from '../../state/hooks';
 import { selectToday, selectTrip } from '../../state/selectors/preferences';
-import { AppText } from '../../ui/AppText';
+import { LiveText } from '../../ui/LiveText';
 import { CalendarDay, CalendarHeader, FIRST_WEEKDAY } from './CalendarParts';
 
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
@@ -28,11 +28,11 @@ export function RangeCalendar(): ReactElement {
 
   return (
     <View>
-      <AppText aria-live="polite" variant="caption" tone="muted">
+      <LiveText variant="caption" tone="muted">
         {firstDate === null
           ? t('trip.pickFirstDay')
           : t('trip.pickLastDay', { maxDays: MAX_TRIP_DAY_COUNT })}
-      </AppText>
+      </LiveText>
       <Calendar
         current={trip?.from ?? today}
         minDate={today}

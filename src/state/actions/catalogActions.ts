@@ -6,7 +6,8 @@ import type { ActionContext } from './context';
 export type CatalogActions = {
   /** Loads regions with their cached conditions. A failure sets `hasCatalogFailed`. */
   loadRegions: (regionIds?: readonly RegionId[]) => Promise<void>;
-  setOpenResorts: (resortIds: readonly ResortId[]) => void;
+  /** Keeps `resortIds` fresh until the returned function is called or others are opened. */
+  openResorts: (resortIds: readonly ResortId[]) => () => void;
 };
 
 export function createCatalogActions({
@@ -38,6 +39,13 @@ export function createCatalogActions({
       appStore.setState({ hasCatalogFailed: false });
       await Promise.all(regionIds.map(loadRegion));
     },
-    setOpenResorts: (openResortIds) => appStore.setState({ openResortIds }),
+    openResorts(openResortIds) {
+      appStore.setState({ openResortIds });
+      return () => {
+        // A pushed screen opens its resorts before the screen under it closes its own.
+        if (appStore.getState().openResortIds === openResortIds)
+          appStore.setState({ openResortIds: [] });
+      };
+    },
   };
 }

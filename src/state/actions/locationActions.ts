@@ -29,8 +29,11 @@ export function createLocationActions({
       return;
     }
 
-    // After a failed read the toggle stays on and the previous position stays in use.
-    userStore.setPreference('settings', { isLocationEnabled: result.kind !== 'denied' });
+    // A failed read keeps the current origin: the previous position, or else the start town.
+    const hasStartTown = appStore.getState().user.startTown !== null;
+    const isLocationEnabled =
+      result.kind === 'found' || (result.kind === 'failed' && !hasStartTown);
+    userStore.setPreference('settings', { isLocationEnabled });
     if (result.kind === 'found') {
       appStore.setState({ position: result.position, locationStatus: 'idle' });
       userStore.setPreference('startTown', null);

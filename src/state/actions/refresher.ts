@@ -97,10 +97,13 @@ export function createRefresher({ ports, appStore, cacheStore }: ActionContext):
       pendingResortIds: removeIds(pendingResortIds, [...unreportedIds]),
     }));
     // The user may have returned to the region whose requests were cancelled.
-    await refresh(AUTOMATIC_MAX_AGE_MS, { retriesFailed: false });
+    await refreshTargets(AUTOMATIC_MAX_AGE_MS, { retriesFailed: false });
   }
 
-  async function refresh(maxAgeMs: number, options: { retriesFailed: boolean }): Promise<void> {
+  async function refreshTargets(
+    maxAgeMs: number,
+    options: { retriesFailed: boolean },
+  ): Promise<void> {
     const state = appStore.getState();
     if (!state.isOnline) return;
     const nowMs = ports.clock.getNowMs();
@@ -118,8 +121,8 @@ export function createRefresher({ ports, appStore, cacheStore }: ActionContext):
   }
 
   return {
-    refreshStale: (options) => refresh(AUTOMATIC_MAX_AGE_MS, options),
-    refreshOnRequest: () => refresh(MANUAL_MAX_AGE_MS, { retriesFailed: true }),
+    refreshStale: (options) => refreshTargets(AUTOMATIC_MAX_AGE_MS, options),
+    refreshOnRequest: () => refreshTargets(MANUAL_MAX_AGE_MS, { retriesFailed: true }),
     cancelQueued,
     discardAll() {
       responseController.abort();

@@ -1,3 +1,4 @@
+import type { Row } from 'tinybase/store';
 import { getNextPresetId, parsePresetName, type PresetNameResult } from '../../domain/presets';
 import type { Factor, Weights } from '../../domain/weights';
 import { selectWeights } from '../selectors/preferences';
@@ -32,6 +33,13 @@ export function createWeightActions({ appStore, userStore }: ActionContext): Wei
     });
   }
 
+  function changePreset(presetId: string, cells: Row): void {
+    userStore.update((store) => {
+      // Another tab may have deleted the preset.
+      if (store.hasRow('presets', presetId)) store.setPartialRow('presets', presetId, cells);
+    });
+  }
+
   function parseName({ name, builtInName }: NameInput, presetId: string | null): PresetNameResult {
     const otherPresets = appStore.getState().user.presets.filter(({ id }) => id !== presetId);
     return parsePresetName(
@@ -61,16 +69,11 @@ export function createWeightActions({ appStore, userStore }: ActionContext): Wei
     },
     updatePreset(presetId) {
       const weights = selectWeights(appStore.getState());
-      userStore.update((store) => store.setCell('presets', presetId, 'weights', weights));
+      changePreset(presetId, { weights });
     },
     renamePreset(presetId, input) {
       const result = parseName(input, presetId);
-      if (result.kind !== 'valid') return result;
-      userStore.update((store) => {
-        // Another tab may have deleted the preset.
-        if (!store.hasRow('presets', presetId)) return;
-        store.setCell('presets', presetId, 'name', { text: result.name });
-      });
+      if (result.kind === 'valid') changePreset(presetId, { name: { text: result.name } });
       return result;
     },
     deletePreset(presetId) {

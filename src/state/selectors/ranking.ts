@@ -20,7 +20,7 @@ import {
   selectTrip,
   selectWeights,
 } from './preferences';
-import { selectConditions, selectRegionResorts } from './resorts';
+import { selectConditions, selectIsListed, selectRegionResorts } from './resorts';
 
 /** The steps from a region's catalog to its rows. Each is recomputed only if its inputs change. */
 type RankingSelectors = {
@@ -73,9 +73,8 @@ function createRankingSelectors(regionId: RegionId): RankingSelectors {
   );
 
   const selectListedResorts = createSelector(
-    [selectScoredResorts, (state) => state.user.favouriteIds],
-    (resorts, favouriteIds) =>
-      resorts.filter(({ resort, isInField }) => isInField || favouriteIds.includes(resort.id)),
+    [selectScoredResorts, selectIsListed],
+    (resorts, isListed) => resorts.filter(({ resort }) => isListed(resort)),
   );
 
   const selectActiveFilters = createSelector(

@@ -1,11 +1,10 @@
 import min from 'lodash/min';
 import { findCommonRegionId, type RegionId } from '../../domain/regions';
 import type { Resort } from '../../domain/resort';
-import { isInField } from '../../domain/scoring/field';
 import type { AppState } from '../appState';
 import { createSelector, type Selector } from './createSelector';
-import { selectHeldPasses, selectRegionId } from './preferences';
-import { selectRegionResorts, selectResortsById } from './resorts';
+import { selectRegionId } from './preferences';
+import { selectIsListed, selectRegionResorts, selectResortsById } from './resorts';
 
 export type RefreshStatus = {
   resortCount: number;
@@ -30,18 +29,10 @@ export function selectOpenRegionId(state: AppState): RegionId {
 export const selectRefreshTargets: Selector<Resort[]> = createSelector(
   [
     (state) => selectRegionResorts(state, selectOpenRegionId(state)),
-    selectHeldPasses,
-    (state) => state.user.filters.includesSmallHills,
-    (state) => state.user.favouriteIds,
+    selectIsListed,
     selectOpenResorts,
   ],
-  (resorts, heldPasses, includesSmallHills, favouriteIds, openResorts) => {
-    const listedResorts = resorts.filter(
-      (resort) =>
-        isInField(resort, { heldPasses, includesSmallHills }) || favouriteIds.includes(resort.id),
-    );
-    return [...new Set([...listedResorts, ...openResorts])];
-  },
+  (resorts, isListed, openResorts) => [...new Set([...resorts.filter(isListed), ...openResorts])],
 );
 
 export const selectRefreshStatus: Selector<RefreshStatus> = createSelector(

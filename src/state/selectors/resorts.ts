@@ -1,8 +1,12 @@
 import type { ConditionsByResort } from '../../domain/conditions';
+import { listDates } from '../../domain/dates';
 import { REGION_IDS, type RegionId } from '../../domain/regions';
 import type { Resort, ResortId } from '../../domain/resort';
+import { isInField } from '../../domain/scoring/field';
+import { isRegionInSeason } from '../../domain/season';
 import type { AppState } from '../appState';
 import { createSelector, type Selector } from './createSelector';
+import { selectHeldPasses, selectToday, selectTrip } from './preferences';
 
 const NO_RESORTS: readonly Resort[] = [];
 
@@ -10,6 +14,17 @@ const NO_RESORTS: readonly Resort[] = [];
 export function selectRegionResorts(state: AppState, regionId: RegionId): readonly Resort[] {
   return state.resortsByRegion[regionId] ?? NO_RESORTS;
 }
+
+/** A predicate for the resorts that are fetched and listed: the field and the favourites. */
+export const selectIsListed: Selector<(resort: Resort) => boolean> = createSelector(
+  [
+    selectHeldPasses,
+    (state) => state.user.filters.includesSmallHills,
+    (state) => state.user.favouriteIds,
+  ],
+  (heldPasses, includesSmallHills, favouriteIds) => (resort: Resort) =>
+    isInField(resort, { heldPasses, includesSmallHills }) || favouriteIds.includes(resort.id),
+);
 
 /** The resorts of the regions loaded so far. */
 export const selectResortsById: Selector<ReadonlyMap<ResortId, Resort>> = createSelector(
@@ -23,6 +38,17 @@ export const selectResortsById: Selector<ReadonlyMap<ResortId, Resort>> = create
 export function selectIsCatalogLoaded(state: AppState): boolean {
   return REGION_IDS.every((regionId) => regionId in state.resortsByRegion);
 }
+
+/** The loaded regions that are in season on any ski date. */
+export const selectRegionsInSeason: Selector<RegionId[]> = createSelector(
+  [(state) => state.resortsByRegion, selectTrip, selectToday],
+  (resortsByRegion, trip, today) => {
+    const dates = trip ? listDates(trip) : [today];
+    return REGION_IDS.filter((regionId) =>
+      dates.some((date) => isRegionInSeason(resortsByRegion[regionId] ?? [], date)),
+    );
+  },
+);
 
 export const selectConditions: Selector<ConditionsByResort> = createSelector(
   [(state) => state.conditions, (state) => state.fallbackConditions],

@@ -43,7 +43,7 @@ export function createUserStore(
   let canSave = false;
   let isLoading = false;
 
-  function publish(): boolean {
+  function publishUserData(): boolean {
     const result = readUserData(store.getContent());
     if (result.kind !== 'read') return false;
     appStore.setState(({ user }) => ({ user: reuseEqualSections(user, result.user) }));
@@ -58,7 +58,7 @@ export function createUserStore(
     isLoading = false;
     if (result === 'failed') return false;
     if (!store.hasTables() && !store.hasValues()) store.setContent(createInitialContent());
-    return publish();
+    return publishUserData();
   }
 
   async function load(): Promise<void> {
@@ -83,7 +83,7 @@ export function createUserStore(
 
   // This listener also receives the writes of other browser tabs.
   store.addTablesListener(() => {
-    if (isLoading || publish()) return;
+    if (isLoading || publishUserData()) return;
     canSave = false;
     appStore.setState({ storageProblem: 'readFailed' });
   });

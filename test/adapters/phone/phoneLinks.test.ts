@@ -86,7 +86,7 @@ describe('the reachability check', () => {
     fetchMock.mockResolvedValue({ status } as Response);
 
     expect(await links.checkReachable?.(PAGE_URL)).toBe(true);
-    expect(fetchMock).toHaveBeenCalledWith(PAGE_URL, { method: 'HEAD' });
+    expect(fetchMock).toHaveBeenCalledWith(PAGE_URL, { method: 'HEAD', credentials: 'omit' });
   });
 
   it.each([404, 410, 500, 503])('fails on status %i', async (status) => {

@@ -23,5 +23,7 @@ export class Clock {
     const durationMs = Date.parse(isoTime) - this.getNowMs();
     this.offsetMs += durationMs;
     await this.context.clock.fastForward(durationMs);
+    // The browser's clock was installed slightly after `offsetMs` was taken, so it would lag.
+    await this.context.clock.setSystemTime(this.getNowMs());
   }
 }

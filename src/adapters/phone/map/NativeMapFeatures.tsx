@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { Fragment, type ReactElement } from 'react';
 import { Polyline } from 'react-native-maps';
 import type { MapProps } from '../../../ports';
@@ -49,11 +50,12 @@ export function NativeMapFeatures({ scene, selectedId, onSelect, colors }: Props
           onSelect={onSelect}
         />
       ))}
-      {dots.map((dot, index) => (
+      {/* A fixed order lets a re-rank recolour the markers instead of moving them. */}
+      {sortBy(dots, 'id').map((dot, index) => (
         <DotMarker
           key={index}
           dot={dot}
-          zIndex={firstDotZIndex + index}
+          zIndex={firstDotZIndex + dots.indexOf(dot)}
           colors={colors}
           onSelect={onSelect}
         />

@@ -1,8 +1,8 @@
 import * as L from 'leaflet';
 import { useEffect, type ReactElement } from 'react';
 import type { MapProps } from '../../../ports';
+import { OPENSTREETMAP_CREDIT } from '../../buildSettings';
 
-const OPENSTREETMAP_CREDIT = '© OpenStreetMap contributors';
 const OPENSTREETMAP_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 export type TileSettings = {

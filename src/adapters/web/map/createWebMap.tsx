@@ -1,5 +1,4 @@
 import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import type { MapProps } from '../../../ports';
 import type { TileSettings } from './BaseMap';
@@ -11,17 +10,14 @@ export function createWebMap(tileSettings: TileSettings): ComponentType<MapProps
   return function WebMap(props: MapProps): ReactElement {
     return (
       <View style={[styles.container, { backgroundColor: props.colors.background }]}>
-        {/* If the download fails, the rest of the screen stays usable. */}
-        <ErrorBoundary fallback={null}>
-          <Suspense>
-            <LeafletMap
-              // Leaflet reads its animation options only at construction.
-              key={String(props.isMotionReduced)}
-              {...props}
-              tileSettings={tileSettings}
-            />
-          </Suspense>
-        </ErrorBoundary>
+        <Suspense>
+          <LeafletMap
+            // Leaflet reads its animation options only at construction.
+            key={String(props.isMotionReduced)}
+            {...props}
+            tileSettings={tileSettings}
+          />
+        </Suspense>
       </View>
     );
   };
