@@ -6,7 +6,7 @@ import { getChromiumLaunchOptions } from './web/chromium';
 import { startStaticServer } from './web/startStaticServer';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
-const NOW_MS = Date.parse('2027-01-14T08:10:00Z');
+const NOW_MS = Date.parse('2027-01-08T08:10:00Z');
 /** Longer than any transition. */
 const SETTLE_DELAY_MS = 600;
 
@@ -31,13 +31,16 @@ async function routeSyntheticWeather(page: Page): Promise<void> {
 async function captureJourney(page: Page): Promise<void> {
   await page.goto('/trip');
   await tapButton(page, /^Town or city/);
-  await page.getByRole('textbox').fill('Munich');
-  await tapButton(page, /^Munich/);
+  await page.getByRole('textbox').fill('Aosta');
+  await tapButton(page, /^Aosta/);
   await tapButton(page, /^Done/);
   await saveScreenshot(page, 'ranking');
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await tapButton(page, /^Weights/);
+  await page.getByRole('slider', { name: 'Snow' }).fill('5');
+  await page.getByRole('slider', { name: 'Price' }).fill('1');
+  await page.getByRole('heading', { name: 'What matters to you' }).click();
   await saveScreenshot(page, 'weights');
   await tapButton(page, /^Done/);
   await page.emulateMedia({ colorScheme: 'light' });
@@ -45,7 +48,7 @@ async function captureJourney(page: Page): Promise<void> {
   await page.getByTestId('resort-row').first().click();
   await saveScreenshot(page, 'detail');
 
-  await page.goto('/compare?resorts=solden,st-anton,kitzbuhel&from=2027-01-16&to=2027-01-17');
+  await page.goto('/compare?resorts=zermatt,verbier,courmayeur&from=2027-01-09&to=2027-01-10');
   await page.getByTestId('compare-score').waitFor();
   await saveScreenshot(page, 'compare');
 }

@@ -36,7 +36,7 @@ export const de: Messages = {
     resortCount_one: '{{count}} Skigebiet',
     resortCount_other: '{{count}} Skigebiete',
     updated: 'Stand {{time}}',
-    progress: 'lädt {{loaded}} von {{total}}',
+    progress: 'Lädt {{loaded}} von {{total}}',
     refresh: 'Aktualisieren: {{status}}',
     outOfSeasonHeading: 'Außerhalb der Saison',
     regionOutOfSeason: 'In dieser Region ist keine Saison.',

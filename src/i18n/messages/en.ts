@@ -35,7 +35,7 @@ export const en = {
     resortCount_one: '{{count}} resort',
     resortCount_other: '{{count}} resorts',
     updated: 'updated {{time}}',
-    progress: 'loading {{loaded}} of {{total}}',
+    progress: 'Loading {{loaded}} of {{total}}',
     refresh: 'Refresh: {{status}}',
     outOfSeasonHeading: 'Out of season',
     regionOutOfSeason: 'This region is out of season.',

@@ -36,7 +36,7 @@ export const es: Messages = {
     resortCount_one: '{{count}} centro',
     resortCount_other: '{{count}} centros',
     updated: 'act. {{time}}',
-    progress: 'cargando {{loaded}} de {{total}}',
+    progress: 'Cargando {{loaded}} de {{total}}',
     refresh: 'Actualizar: {{status}}',
     outOfSeasonHeading: 'Fuera de temporada',
     regionOutOfSeason: 'Esta región está fuera de temporada.',

@@ -36,7 +36,7 @@ export const fr: Messages = {
     resortCount_one: '{{count}} station',
     resortCount_other: '{{count}} stations',
     updated: 'actualisé\u00a0: {{time}}',
-    progress: 'chargement {{loaded}}/{{total}}',
+    progress: 'Chargement {{loaded}}/{{total}}',
     refresh: 'Actualiser\u00a0: {{status}}',
     outOfSeasonHeading: 'Hors saison',
     regionOutOfSeason: 'Cette région est hors saison.',

@@ -36,7 +36,7 @@ export const it: Messages = {
     resortCount_one: '{{count}} località',
     resortCount_other: '{{count}} località',
     updated: 'agg. {{time}}',
-    progress: 'caricamento {{loaded}}/{{total}}',
+    progress: 'Caricamento {{loaded}}/{{total}}',
     refresh: 'Aggiorna: {{status}}',
     outOfSeasonHeading: 'Fuori stagione',
     regionOutOfSeason: 'Questa regione è fuori stagione.',

@@ -44,7 +44,11 @@ export function CompareRow({ line, resorts, showsScores }: CompareRowProps): Rea
           <AppText variant={line.id === 'score' ? 'score' : 'label'} style={commonStyles.fill}>
             {text}
           </AppText>
-          {isBest && <Check size={14} strokeWidth={3} color={color.accent} />}
+          {isBest && (
+            <View style={styles.check}>
+              <Check size={12} strokeWidth={3} color={color.accent} />
+            </View>
+          )}
         </View>
         {detail !== undefined && (
           <AppText variant="footnote" tone="muted">
@@ -84,7 +88,7 @@ export function CompareRow({ line, resorts, showsScores }: CompareRowProps): Rea
 }
 
 const useStyles = createThemedStyles(({ color }) => ({
-  line: { gap: space.xxs, paddingVertical: 6, borderTopWidth: 1, borderTopColor: color.line },
+  line: { gap: space.xxs, paddingVertical: 6, borderBottomWidth: 1, borderBottomColor: color.line },
   title: { paddingHorizontal: space.sm },
   inline: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   cells: { flexDirection: 'row', gap: space.xxs },
@@ -96,5 +100,6 @@ const useStyles = createThemedStyles(({ color }) => ({
     borderRadius: radius.sm,
   },
   scoreBar: { marginTop: 'auto' },
+  check: { marginHorizontal: -3 },
   best: { backgroundColor: color.accentSoft },
 }));

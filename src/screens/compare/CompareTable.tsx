@@ -45,7 +45,7 @@ export function CompareTable({ resorts, weights }: CompareTableProps): ReactElem
   return (
     <ScrollView horizontal contentContainerStyle={styles.scroller}>
       <View style={[styles.table, { width: tableWidth }]}>
-        <View style={styles.columns}>
+        <View style={[styles.columns, styles.header]}>
           {resorts.map(({ resort }) => (
             <Touchable
               key={resort.id}
@@ -99,6 +99,7 @@ const useStyles = createThemedStyles(({ color }) => ({
     backgroundColor: color.card,
   },
   columns: { flexDirection: 'row', gap: space.xxs, paddingVertical: space.xs },
+  header: { borderBottomWidth: 1, borderBottomColor: color.line },
   column: { flex: 1, paddingHorizontal: space.sm },
   lodgingButton: {
     paddingHorizontal: space.xxs,

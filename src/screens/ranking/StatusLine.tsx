@@ -22,12 +22,14 @@ export function StatusLine(): ReactElement {
   const today = useAppState(selectToday);
   const { resortCount, pendingCount, fetchedAtMs } = useAppState(selectRefreshStatus);
 
-  const status = joinFacts([
-    t('ranking.resortCount', { count: rowCount }),
+  const status =
     pendingCount > 0
       ? t('ranking.progress', { loaded: resortCount - pendingCount, total: resortCount })
-      : fetchedAtMs !== null && t('ranking.updated', { time: formatTimestamp(fetchedAtMs, today) }),
-  ]);
+      : joinFacts([
+          t('ranking.resortCount', { count: rowCount }),
+          fetchedAtMs !== null &&
+            t('ranking.updated', { time: formatTimestamp(fetchedAtMs, today) }),
+        ]);
 
   return (
     <View style={styles.line}>
