@@ -1,6 +1,7 @@
 import difference from 'lodash/difference';
 import zipObject from 'lodash/zipObject';
 import Papa from 'papaparse';
+import type * as z from 'zod';
 import type { Problem } from './problems';
 import { type AnyRow, getFileName, TABLE_DEFINITIONS, type TableName } from './schema';
 
@@ -27,10 +28,7 @@ function fitsHeader(cells: string[], header: string[]): boolean {
 }
 
 /** Parses and validates each row on its own. `rows` holds the valid ones, without extra columns. */
-export function parseTable(tableName: TableName, csv: string): ParsedTable {
-  const { rowSchema } = TABLE_DEFINITIONS[tableName];
-  const fileName = getFileName(tableName);
-
+export function parseCsv(fileName: string, rowSchema: z.ZodObject, csv: string): ParsedTable {
   const { data, errors } = Papa.parse<string[]>(csv.replace(/\r\n?/g, '\n'), {
     // The header's delimiter. Papa's own guess is misled by decimal commas next to empty rows.
     delimiter: /[,;\t]/.exec(csv)?.[0] ?? ',',
@@ -67,4 +65,8 @@ export function parseTable(tableName: TableName, csv: string): ParsedTable {
     }
   }
   return { rows, problems };
+}
+
+export function parseTable(tableName: TableName, csv: string): ParsedTable {
+  return parseCsv(getFileName(tableName), TABLE_DEFINITIONS[tableName].rowSchema, csv);
 }
