@@ -174,7 +174,6 @@ export type ModalLayerProps = {
 
 export type ListHandle = { scrollToOffset(options: { offset: number; animated: boolean }): void };
 
-/** The props that React Native's virtualized lists have in common. */
 export type ListProps<Item> = {
   ref: (list: ListHandle | null) => void;
   data: readonly Item[];
@@ -184,6 +183,8 @@ export type ListProps<Item> = {
   ListFooterComponent: ReactElement;
   contentContainerStyle: ViewStyle;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  /** A list behind a sheet cannot scroll, so it needs no rows beyond the viewport. */
+  isBehindSheet: boolean;
   refreshing: boolean;
   onRefresh: () => void;
 };

@@ -41,7 +41,7 @@ test('a row that waits for its conditions says that it is loading', async ({
   await page.goto('/');
 
   await expect(ranking.rows.first()).toContainText('Loading…');
-  await expect(ranking.refreshButton).toContainText('loading 0 of');
+  await expect(ranking.refreshButton).toContainText('Loading 0 of');
 });
 
 test('two refreshes in a minute fetch once, within the quota', async ({

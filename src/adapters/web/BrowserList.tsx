@@ -28,12 +28,12 @@ function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps>
 }
 
 /** FlashList's recycling reorders the DOM, which would scramble the tab and reading order. */
-export function BrowserList<Item>(props: ListProps<Item>): ReactElement {
+export function BrowserList<Item>({ isBehindSheet, ...props }: ListProps<Item>): ReactElement {
   return (
     <FlatList
       {...props}
       initialNumToRender={7}
-      windowSize={2}
+      windowSize={isBehindSheet ? 1 : 2}
       CellRendererComponent={ListCell}
       renderScrollComponent={renderScrollView}
     />

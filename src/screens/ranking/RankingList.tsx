@@ -1,8 +1,10 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RankedResort } from '../../domain/scoring/rank';
 import { useLocalization } from '../../i18n/localization';
+import { formatScore } from '../../i18n/resortText';
 import { useActions, useAppState, usePorts } from '../../state/hooks';
 import { useRanking } from '../../state/useRanking';
 import { FLOATING_BAR_CLEARANCE } from '../../ui/FloatingButton';
@@ -10,6 +12,7 @@ import { useGutterWidth } from '../../ui/layout';
 import { TRANSITION_DURATION_MS } from '../../ui/motion';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { space } from '../../ui/theme';
+import type { RouteParams } from '../navigation/routes';
 import { EmptyRanking } from '../shared/EmptyRanking';
 import { ResortRow } from '../shared/ResortRow';
 import { RankingFooter } from './RankingFooter';
@@ -18,6 +21,7 @@ import { ShareTopButton } from './ShareTopButton';
 import { useSlideOffsets } from './useSlideOffsets';
 import { useScrollReset } from './useScrollReset';
 
+const SHEET_NAMES: readonly (keyof RouteParams)[] = ['Weights', 'Trip', 'Filters'];
 /** The share button follows this rank, which keeps it off the first screen. */
 const SHARE_BUTTON_RANK = 10;
 
@@ -29,6 +33,9 @@ export function RankingList({ toolbar }: { toolbar: ReactNode }): ReactElement {
   const scrollResetProps = useScrollReset();
   const rows = useRanking();
   const getSlideOffset = useSlideOffsets(rows);
+  const isBehindSheet = useNavigationState(({ routes }) =>
+    SHEET_NAMES.some((name) => name === routes[1]?.name),
+  );
   const gutterWidth = useGutterWidth();
   const { bottom } = useSafeAreaInsets();
   const isPaused = useAppState((state) => state.resumesAtMs !== null);
@@ -53,7 +60,7 @@ export function RankingList({ toolbar }: { toolbar: ReactNode }): ReactElement {
           offset={getSlideOffset(item, index)}
           durationMs={TRANSITION_DURATION_MS}
         >
-          <ResortRow scored={item.scored} rank={index + 1} total={item.total} />
+          <ResortRow scored={item.scored} rank={index + 1} total={formatScore(item.total)} />
         </SlideIn>
         {index + 1 === Math.min(rows.length, SHARE_BUTTON_RANK) && <ShareTopButton />}
       </>
@@ -64,6 +71,7 @@ export function RankingList({ toolbar }: { toolbar: ReactNode }): ReactElement {
     <List
       {...scrollResetProps}
       data={rows}
+      isBehindSheet={isBehindSheet}
       renderItem={renderRow}
       ListHeaderComponent={
         <>

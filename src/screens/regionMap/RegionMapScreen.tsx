@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ResortId } from '../../domain/resort';
 import { useLocalization } from '../../i18n/localization';
+import { formatScore } from '../../i18n/resortText';
 import { useAppState } from '../../state/hooks';
 import { selectRegionId } from '../../state/selectors/preferences';
 import { useRanking } from '../../state/useRanking';
@@ -51,7 +52,7 @@ function RankedMap({ metric }: { metric: MapMetric }): ReactElement {
           onSelect={setSelectedId}
         />
       </View>
-      <ResortRow scored={row.scored} rank={index + 1} total={row.total} />
+      <ResortRow scored={row.scored} rank={index + 1} total={formatScore(row.total)} />
       <View style={[commonStyles.row, styles.footer]}>
         <View style={styles.credit}>
           <WeatherCredit />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ScoredResort } from '../../domain/scoring/scoreFactors';
 import { useLocalization } from '../../i18n/localization';
-import { formatScore } from '../../i18n/resortText';
 import { useAppState } from '../../state/hooks';
 import { AppText } from '../../ui/AppText';
 import { commonStyles } from '../../ui/commonStyles';
@@ -19,7 +18,12 @@ import { useToggleShortlisted } from './useToggleShortlisted';
 /** Every row uses the same scale, so that strips compare at a glance. */
 const STRIP_MAX_CM = 25;
 
-type ResortRowProps = { scored: ScoredResort; rank: number; total: number | null };
+type ResortRowProps = {
+  scored: ScoredResort;
+  rank: number;
+  /** Formatted, so that a change below one point does not re-render the row. */
+  total: string;
+};
 
 export function ResortRow({ scored, rank, total }: ResortRowProps): ReactElement {
   const { resort, outlook, today } = scored;
@@ -33,7 +37,7 @@ export function ResortRow({ scored, rank, total }: ResortRowProps): ReactElement
   const spokenSentence = t('row.spoken', {
     rank,
     name: text.name,
-    total: formatScore(total),
+    total,
     details: text.spokenDetails,
     scores: text.spokenScores,
   });
@@ -60,7 +64,7 @@ export function ResortRow({ scored, rank, total }: ResortRowProps): ReactElement
               <PassBadges coverages={scored.passCoverage} />
             </View>
             <AppText testID="resort-total" variant="score" style={styles.total}>
-              {formatScore(total)}
+              {total}
             </AppText>
           </View>
           <View style={[commonStyles.wrappingRow, styles.location]}>

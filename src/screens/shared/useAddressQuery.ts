@@ -28,6 +28,9 @@ export function useAddressQuery({ includesSaved }: { includesSaved: boolean }): 
   const isCurrent = isEqual(pickBy(query), pickBy(pick(params, Object.keys(query))));
 
   useEffect(() => {
-    if (!isCurrent) navigation.setParams(query);
+    if (isCurrent) return undefined;
+    // `setParams` re-renders the navigator, which should not delay painting the new rows.
+    const timerId = setTimeout(() => navigation.setParams(query), 0);
+    return () => clearTimeout(timerId);
   }, [navigation, query, isCurrent]);
 }
