@@ -10,6 +10,9 @@ export type RankedResort = {
   isDemoted: boolean;
 };
 
+/** Larger than any total. */
+const DEMOTION_OFFSET = 101;
+
 // A fixed locale keeps the order of ties the same in every language.
 const nameCollator = new Intl.Collator('en');
 
@@ -27,14 +30,11 @@ export function getTotal(scores: FactorScores, weights: Weights): number | null 
   return weightedSum / weightSum;
 }
 
-function compareRanked(first: RankedResort, second: RankedResort): number {
-  if (first.isDemoted !== second.isDemoted) return first.isDemoted ? 1 : -1;
-  if (first.total !== null && second.total !== null) {
-    const difference =
-      second.total - first.total || second.scored.scores.snow - first.scored.scores.snow;
-    if (difference !== 0) return difference;
-  }
+function compareTied(first: RankedResort, second: RankedResort): number {
+  const snowDifference =
+    first.total === null ? 0 : second.scored.scores.snow - first.scored.scores.snow;
   return (
+    snowDifference ||
     nameCollator.compare(first.scored.resort.name, second.scored.resort.name) ||
     nameCollator.compare(first.scored.resort.id, second.scored.resort.id)
   );
@@ -48,10 +48,15 @@ export function rankResorts(
 ): RankedResort[] {
   const demotesOutOfSeason = mode === 'trip' || weights.snow > 0 || weights.weather > 0;
   return resorts
-    .map((scored) => ({
-      scored,
-      total: getTotal(scored.scores, weights),
-      isDemoted: demotesOutOfSeason && !scored.isInSeason,
-    }))
-    .sort(compareRanked);
+    .map((scored) => {
+      const total = getTotal(scored.scores, weights);
+      const isDemoted = demotesOutOfSeason && !scored.isInSeason;
+      return {
+        scored,
+        total,
+        isDemoted,
+        sortKey: (total ?? 0) - (isDemoted ? DEMOTION_OFFSET : 0),
+      };
+    })
+    .sort((first, second) => second.sortKey - first.sortKey || compareTied(first, second));
 }
