@@ -1,12 +1,17 @@
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { commonStyles } from './commonStyles';
+import { useGutterWidth } from './layout';
 import { space } from './theme';
 
-/** One row of chips that scrolls sideways from edge to edge. */
+/** A chip row that scrolls sideways. On wide screens, which may have only a mouse, it wraps. */
 export function ChipScroller({
   ref,
   children,
 }: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactElement {
+  const isWide = useGutterWidth() > 0;
+  if (isWide) return <View style={[commonStyles.wrappingRow, styles.content]}>{children}</View>;
+
   return (
     <ScrollView
       ref={ref}
@@ -22,5 +27,5 @@ export function ChipScroller({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: space.sm, paddingHorizontal: space.lg },
+  content: { columnGap: space.sm, paddingHorizontal: space.lg },
 });

@@ -47,6 +47,7 @@ test('an empty result names its cause and clears in one tap', async ({ ranking, 
 });
 
 test('smaller hills widen the list to the whole region, and loading pauses at the quota', async ({
+  page,
   openMeteo,
   ranking,
   filters,
@@ -55,6 +56,9 @@ test('smaller hills widen the list to the whole region, and loading pauses at th
 
   await filters.open();
   await filters.getButton('Include smaller hills').click();
+  await expect(
+    page.getByRole('dialog').getByText(`${listResorts('alps').length} resorts`),
+  ).toBeVisible();
   await filters.close();
 
   await expect(ranking.refreshButton).toContainText(`of ${listResorts('alps').length}`);

@@ -306,7 +306,6 @@ export const de: Messages = {
   },
   passes: {
     title: 'Saisonpässe',
-    inRegion: 'Deine Saisonpässe: {{region}}',
     elsewhere: 'Andere Regionen',
     noneHeld: 'Keine',
     held: 'Dein Pass',

@@ -299,7 +299,6 @@ export const en = {
   },
   passes: {
     title: 'Passes',
-    inRegion: 'Passes that you hold: {{region}}',
     elsewhere: 'Other regions',
     noneHeld: 'None',
     held: 'Yours',

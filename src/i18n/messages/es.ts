@@ -301,7 +301,6 @@ export const es: Messages = {
   },
   passes: {
     title: 'Pases de temporada',
-    inRegion: 'Tus pases de temporada: {{region}}',
     elsewhere: 'Otras regiones',
     noneHeld: 'Ninguno',
     held: 'Tuyo',

@@ -308,7 +308,6 @@ export const fr: Messages = {
   },
   passes: {
     title: 'Pass saison',
-    inRegion: 'Vos pass saison\u00a0: {{region}}',
     elsewhere: 'Autres régions',
     noneHeld: 'Aucun',
     held: 'Le vôtre',

@@ -305,7 +305,6 @@ export const it: Messages = {
   },
   passes: {
     title: 'Stagionali',
-    inRegion: 'I tuoi stagionali: {{region}}',
     elsewhere: 'Altre regioni',
     noneHeld: 'Nessuno',
     held: 'Tuo',

@@ -298,7 +298,6 @@ export const zh: Messages = {
   },
   passes: {
     title: '季卡',
-    inRegion: '你持有的季卡：{{region}}',
     elsewhere: '其他地区',
     noneHeld: '无',
     held: '已持有',

@@ -61,7 +61,7 @@ export function PassesScreen({ route, navigation }: ScreenProps<'Passes'>): Reac
       }
     >
       <ScreenScrollView>
-        {renderSection(t('passes.inRegion', { region: t(`regions.${regionId}`) }), regionPasses)}
+        {renderSection(t(`regions.${regionId}`), regionPasses)}
         {renderSection(t('passes.elsewhere'), otherPasses)}
       </ScreenScrollView>
     </Screen>
